@@ -1,0 +1,3 @@
+export const encodeHex = (bytes) => Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+
+export const decodeHex = (hex) => Uint8Array.from(hex.match(/../g), (pair) => parseInt(pair, 16));
