@@ -58,7 +58,7 @@ export function splitByMatches(text, terms) {
   for (const character of characters) {
     const normalizedLength = normalizeCharacter(character).length;
     const lastSegment = segments.at(-1);
-    const isMatch = isMatchedUnit[normalizedIndex] ?? false;
+    const isMatch = isMatchedUnit.slice(normalizedIndex, normalizedIndex + normalizedLength).includes(true);
     // A combining accent has no normalized length, and stays with its letter.
     if (lastSegment && (normalizedLength === 0 || lastSegment.isMatch === isMatch)) lastSegment.text += character;
     else segments.push({ text: character, isMatch });
