@@ -1,7 +1,8 @@
 /** Runs `operation(connection)` in one transaction. The caller holds the database's mutex. */
 export async function runTransaction(connection, operation) {
-  await connection.executeScript("BEGIN IMMEDIATE");
   try {
+    // BEGIN fails while a failed ROLLBACK has left a transaction open, and the catch block then ends that transaction.
+    await connection.executeScript("BEGIN IMMEDIATE");
     const result = await operation(connection);
     await connection.executeScript("COMMIT");
     return result;
