@@ -1,4 +1,11 @@
 import { storedEditSchema } from "@/entities/edit";
+import { NEW_NOTE_ID } from "@/entities/note";
+import { ENTRY_TABLES } from "../entryTables";
+
+async function hasEntry(connection, kind, id) {
+  const rows = await connection.selectRows(`SELECT id FROM ${ENTRY_TABLES[kind].table} WHERE id = ?`, [id]);
+  return rows.length > 0;
+}
 
 export function deleteEditRow(connection, id) {
   return connection.runStatement("DELETE FROM unsaved_edits WHERE id = ?", [id]);
@@ -15,9 +22,11 @@ export function createEditRepository({ database, parseRows, clock }) {
 
   function saveEdit({ id, kind, values }) {
     const parameters = [id, kind, clock.getTimestamp(), JSON.stringify(values)];
-    return database.write((connection) =>
-      connection.runStatement("REPLACE INTO unsaved_edits (id, kind, updatedAt, valuesJson) VALUES (?, ?, ?, ?)", parameters),
-    );
+    return database.write(async (connection) => {
+      // A late autosave must not restore the text of a deleted entry.
+      if (id !== NEW_NOTE_ID && !(await hasEntry(connection, kind, id))) return;
+      await connection.runStatement("REPLACE INTO unsaved_edits (id, kind, updatedAt, valuesJson) VALUES (?, ?, ?, ?)", parameters);
+    });
   }
 
   function deleteEdit(id) {
