@@ -4,6 +4,9 @@ import { ENTRY_KINDS, ENTRY_TABLES } from "./entryTables";
 // The status is written as a literal so that SQLite can use the partial index of drafts.
 const STATUS_CONDITIONS = { draft: "status = 'draft'", complete: "status = 'complete'" };
 
+// GLOB scans about twice as fast as instr(). Brackets make its three special characters literal.
+const buildSubstringPattern = (term) => `*${term.replace(/[*?[]/g, "[$&]")}*`;
+
 /** Returns each condition as `[sql, ...parameters]`. */
 function listConditions(kind, { id, date, tagId, status, trap, query = "" }, cursor) {
   const { table, tagTable } = ENTRY_TABLES[kind];
@@ -14,7 +17,7 @@ function listConditions(kind, { id, date, tagId, status, trap, query = "" }, cur
   if (tagId) conditions.push([`EXISTS (SELECT 1 FROM ${tagTable} WHERE entryId = ${table}.id AND tagId = ?)`, tagId]);
   if (kind === "record" && status) conditions.push([STATUS_CONDITIONS[status]]);
   if (kind === "record" && trap) conditions.push(["instr(traps, ?)", JSON.stringify(trap)]);
-  for (const term of parseSearchTerms(query)) conditions.push(["instr(searchText, ?)", term]);
+  for (const term of parseSearchTerms(query)) conditions.push(["searchText GLOB ?", buildSubstringPattern(term)]);
   return conditions;
 }
 

@@ -1,3 +1,5 @@
+// A search scans the covering *_for_search indexes and never reads the tables. Other queries use the smaller *_by_date indexes,
+// which are created second because SQLite prefers the later of two indexes of equal estimated cost.
 export const VERSION_1_SQL = `
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -30,6 +32,7 @@ export const VERSION_1_SQL = `
     searchText TEXT NOT NULL,
     body TEXT NOT NULL CHECK (length(body) BETWEEN 1 AND 20000)
   ) STRICT;
+  CREATE INDEX notes_for_search ON notes (entryDate, createdAt, id, searchText);
   CREATE INDEX notes_by_date ON notes (entryDate, createdAt, id);
 
   CREATE TABLE thought_records (
@@ -62,6 +65,7 @@ export const VERSION_1_SQL = `
       )
     )
   ) STRICT;
+  CREATE INDEX thought_records_for_search ON thought_records (entryDate, createdAt, id, searchText);
   CREATE INDEX thought_records_by_date ON thought_records (entryDate, createdAt, id);
   CREATE INDEX drafts_by_date ON thought_records (status, entryDate, createdAt, id) WHERE status = 'draft';
 
