@@ -39,3 +39,5 @@ export function findConflictingTag(tags, { id, name }, locale) {
   const match = findTagByName(ownTagFirst, name, locale);
   return match && match.id !== id ? match : null;
 }
+
+export const listTagNames = (tags, tagIds) => tags.filter((tag) => tagIds.includes(tag.id)).map((tag) => tag.name);

@@ -119,6 +119,12 @@ export const recordInputSchema = z
 
 export const getRecordValues = (record) => recordValuesSchema.parse(record);
 
+/** Returns the error code of each missing or invalid field of step `stepNumber`. */
+export function getStepErrors(values, stepNumber) {
+  const errors = Object.entries(getFieldErrors(recordInputSchema, values));
+  return Object.fromEntries(errors.filter(([field]) => FIELDS_BY_STEP[stepNumber - 1].includes(field)));
+}
+
 /** Returns the numbers of the steps that have a missing or invalid field, in ascending order. */
 export function listInvalidSteps(values) {
   const errors = getFieldErrors(recordInputSchema, values);

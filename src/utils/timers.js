@@ -1,0 +1,1 @@
+export const waitForTimeout = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
