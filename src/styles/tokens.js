@@ -63,6 +63,7 @@ export const TEXT_SIZES = {
   question: { fontSize: 24, lineHeight: 30 },
   heading: { fontSize: 19, lineHeight: 26 },
   writing: { fontSize: 18, lineHeight: 27 },
+  input: { fontSize: 17, lineHeight: 22 },
   body: { fontSize: 16, lineHeight: 22 },
   detail: { fontSize: 15, lineHeight: 21 },
   caption: { fontSize: 13, lineHeight: 18 },

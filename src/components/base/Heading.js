@@ -1,0 +1,5 @@
+import AppText from "./AppText";
+
+export default function Heading(textProps) {
+  return <AppText role="heading" variant="heading" {...textProps} />;
+}

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import SafeScreen from "./SafeScreen";
+
+// Leaves room for a field's error message between the caret and the footer.
+const CARET_MARGIN = 56;
+
+/** A screen outside the tabs: a fixed `header`, scrolling content, and a `footer` that stays above the keyboard. A new `pageKey` resets the scroll position. */
+export default function ScrollScreen({ header, footer, pageKey, isScrollEnabled = true, children }) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <SafeScreen>
+      {header}
+      <KeyboardAwareScrollView
+        key={pageKey}
+        bottomOffset={footerHeight + CARET_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        scrollEnabled={isScrollEnabled}
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
+      >
+        <View className="grow gap-3 px-4 pb-4 pt-2">{children}</View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View className="bg-background" style={{ paddingBottom: insets.bottom }}>
+            <View className="gap-2 px-4 py-3" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </SafeScreen>
+  );
+}

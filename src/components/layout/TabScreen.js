@@ -1,0 +1,35 @@
+import { View } from "react-native";
+import HeaderMountains from "@assets/HeaderMountains";
+import AppText from "@/components/base/AppText";
+import Heading from "@/components/base/Heading";
+import HelpButton from "@/components/wellbeing/HelpButton";
+import SafeScreen from "./SafeScreen";
+
+/** A tab: the teal header, and a rounded sheet that holds `children`. */
+export default function TabScreen({ title, subtitle, headerAction, headerContent, children }) {
+  return (
+    <SafeScreen hasHeaderColor>
+      <View className="gap-3 px-4 pb-4 pt-3">
+        <View className="absolute -bottom-6 right-0">
+          <HeaderMountains />
+        </View>
+        <View>
+          <View className="flex-row items-center gap-2 pl-1">
+            <Heading variant="title" color="on-header" className="flex-1">
+              {title}
+            </Heading>
+            {headerAction}
+            <HelpButton isOnHeader />
+          </View>
+          {Boolean(subtitle) && (
+            <AppText color="on-header-muted" className="pl-1">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {headerContent}
+      </View>
+      <View className="flex-1 overflow-hidden rounded-t-sheet bg-background">{children}</View>
+    </SafeScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** Calls `onBack` in place of the default action of Android's back button. The handler that was enabled last wins. */
+export function useBackHandler(onBack, isEnabled = true) {
+  const handleBackPress = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
