@@ -1,0 +1,73 @@
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+import Card from "@/components/base/Card";
+import Divider from "@/components/base/Divider";
+import IconButton from "@/components/base/IconButton";
+import QueryResult from "@/components/layout/QueryResult";
+import TabScreen from "@/components/layout/TabScreen";
+import TabScrollView from "@/components/layout/TabScrollView";
+import CheckinPicker from "@/components/mood/CheckinPicker";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useTagsQuery } from "@/hooks/useTagsQuery";
+import { setStatus } from "@/store/appSlice";
+import { selectHour, selectToday } from "@/store/clockSlice";
+import { useGetRecentEntriesQuery } from "@/store/entriesApi";
+import { useGetDateBoundsQuery, useGetDaysQuery } from "@/store/moodsApi";
+import { selectHasPin } from "@/store/settingsSlice";
+import { DAYS_PER_WEEK, getTrailingRange } from "@/utils/date";
+import ContinueCards from "./ContinueCards";
+import LatestEntries from "./LatestEntries";
+import WeekStrip from "./WeekStrip";
+import WritingActions from "./WritingActions";
+
+function getDayPeriod(hour) {
+  if (hour < 5) return "night";
+  if (hour < 12) return "morning";
+  return hour < 18 ? "afternoon" : "evening";
+}
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { formatDay } = useFormatters();
+  const today = useSelector(selectToday);
+  const hour = useSelector(selectHour);
+  const hasPin = useSelector(selectHasPin);
+  const weekQuery = useGetDaysQuery(getTrailingRange(today, DAYS_PER_WEEK));
+  const recentQuery = useGetRecentEntriesQuery();
+  const boundsQuery = useGetDateBoundsQuery();
+  const tagsQuery = useTagsQuery();
+
+  const lockButton = (
+    <IconButton
+      icon={Lock}
+      size={20}
+      color="on-header"
+      label={t("home.lockNow")}
+      onPress={() => dispatch(setStatus("locked"))}
+      className="bg-header-raised"
+    />
+  );
+
+  return (
+    <TabScreen title={t(`home.greeting.${getDayPeriod(hour)}`)} subtitle={formatDay(today)} headerAction={hasPin && lockButton}>
+      <TabScrollView>
+        <QueryResult queries={[weekQuery, recentQuery, boundsQuery, tagsQuery]}>
+          {(week, { latestEntries, newestDraft }, dateBounds, tags) => (
+            <>
+              <Card>
+                <CheckinPicker date={today} day={week.daysByDate[today]} />
+                <Divider />
+                <WeekStrip {...week} />
+              </Card>
+              <WritingActions />
+              <ContinueCards newestDraft={newestDraft} />
+              <LatestEntries entries={latestEntries} tags={tags} isJournalEmpty={dateBounds === null} />
+            </>
+          )}
+        </QueryResult>
+      </TabScrollView>
+    </TabScreen>
+  );
+}
