@@ -1,0 +1,70 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { memo, useEffect, useMemo, useRef } from "react";
+import { FlatList } from "react-native";
+import QueryResult from "@/components/layout/QueryResult";
+import { useTabContentStyle } from "@/hooks/useTabContentStyle";
+import { useTagsQuery } from "@/hooks/useTagsQuery";
+import { useListEntriesInfiniteQuery } from "@/store/entriesApi";
+import { MAX_QUERY_LENGTH } from "@/utils/search";
+import { countCodePoints } from "@/utils/text";
+import EntryRow from "./EntryRow";
+import JournalEmptyState from "./JournalEmptyState";
+import { NEW_NOTE_BUTTON_CLEARANCE } from "./NewNoteButton";
+
+const getEntryId = (entry) => entry.id;
+
+function EntryList({ filter, onClearFilter }) {
+  const listRef = useRef(null);
+  const contentStyle = useTabContentStyle(NEW_NOTE_BUTTON_CLEARANCE);
+  const isQueryTooLong = countCodePoints(filter.query) > MAX_QUERY_LENGTH;
+  const entriesQuery = useListEntriesInfiniteQuery(filter, { skip: isQueryTooLong });
+  const tagsQuery = useTagsQuery();
+  const pages = entriesQuery.data?.pages;
+  const tags = tagsQuery.data;
+
+  // The previous filter's entries stay on screen while the next ones load, but not after that load fails.
+  const loadedFilter = pages?.[0].filter;
+  const hasFirstPageFailed = entriesQuery.isError && entriesQuery.currentData === undefined;
+  const isListShown = pages !== undefined && tags !== undefined && !hasFirstPageFailed && !isQueryTooLong;
+  const entries = useMemo(() => (isListShown ? pages.flatMap((page) => page.entries) : []), [isListShown, pages]);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
+  function handleEndReached() {
+    if (entriesQuery.hasNextPage && !entriesQuery.isFetching && !entriesQuery.isError) entriesQuery.fetchNextPage();
+  }
+
+  const renderEntry = ({ item: entry, index }) => (
+    <EntryRow entry={entry} tags={tags} query={loadedFilter.query} isFirstOfDay={entry.entryDate !== entries[index - 1]?.entryDate} />
+  );
+
+  const footer = isQueryTooLong ? (
+    <JournalEmptyState filter={filter} isQueryTooLong onClearFilter={onClearFilter} />
+  ) : (
+    <QueryResult queries={[entriesQuery, tagsQuery]}>
+      {() => entries.length === 0 && !entriesQuery.hasNextPage && <JournalEmptyState filter={loadedFilter} onClearFilter={onClearFilter} />}
+    </QueryResult>
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="entry-list"
+      data={entries}
+      keyExtractor={getEntryId}
+      renderItem={renderEntry}
+      ListFooterComponent={footer}
+      onEndReached={handleEndReached}
+      initialNumToRender={6}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...contentStyle, paddingTop: 4 }}
+    />
+  );
+}
+
+export default memo(EntryList);
