@@ -1,0 +1,5 @@
+import EraseForm from "@/components/privacy/EraseForm";
+
+export default function EraseScreen({ navigation }) {
+  return <EraseForm onBack={navigation.goBack} />;
+}
