@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { listEntryIds, listPages } from "../helpers/database";
 import { addDraft, addNote, addRecord } from "../helpers/entries";
 import { assertProperty } from "../helpers/properties";

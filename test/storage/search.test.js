@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { BLANK_NOTE_VALUES } from "@/entities/note";
 import { RECORD_TEXT_FIELDS } from "@/entities/thoughtRecord";
 import { MAX_QUERY_LENGTH, normalizeSearchText, parseSearchTerms } from "@/utils/search";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { findPassage, normalizeSearchText, parseSearchTerms, splitByMatches } from "@/utils/search";
 import { assertProperty, createTextArbitrary } from "../helpers/properties";
 
