@@ -1,0 +1,5 @@
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// Hermes has no Intl.PluralRules.
+delete Intl.PluralRules;
