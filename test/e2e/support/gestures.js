@@ -30,12 +30,12 @@ export async function dragSlider(slider, rating) {
   const { mouse } = slider.page();
   // The thumb has no role. It is the only part of the slider that is positioned by a transform.
   const thumb = slider.locator('[style*="translateX"]');
-  const { width: trackWidth } = await thumb.locator("..").boundingBox();
+  const travelDistance = await thumb.evaluate((element) => element.parentElement.offsetWidth - element.offsetWidth);
   const position = await getCenter(thumb);
   const getRating = async () => Number(await slider.getAttribute("aria-valuenow"));
 
   async function moveThumb() {
-    position.x += ((rating - (await getRating())) / 100) * trackWidth;
+    position.x += ((rating - (await getRating())) / 100) * travelDistance;
     await mouse.move(position.x, position.y, { steps: MOVE_COUNT });
     await slider.evaluate(() => new Promise(requestAnimationFrame));
     return getRating();
