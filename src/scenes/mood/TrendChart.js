@@ -10,21 +10,53 @@ import { useThemeColors } from "@/hooks/useThemeColors";
 import { listDates } from "@/utils/date";
 
 const FACE_SIZE = 20;
-const PLOT_HEIGHT = 112;
+const ROW_HEIGHT = 28;
+const PLOT_HEIGHT = ROW_HEIGHT * (MOODS.length - 1) + FACE_SIZE;
 const EDGE_SPACING = 8;
 const MOODS_FROM_TOP = [...MOODS].reverse();
+
+/** The library's axis starts at 0, so the parent crops the row below mood 1. */
+function MoodLine({ dailyMoods, width }) {
+  const colors = useThemeColors();
+  // An undefined value is drawn as a gap. The second series only fills the points of the first, which become their outlines.
+  const linePoints = dailyMoods.map((mood) => ({ value: mood ?? undefined }));
+  const fillPoints = dailyMoods.map((mood) => ({ value: mood ?? undefined, dataPointColor: colors[`mood-${mood}`] }));
+  return (
+    <LineChart
+      data={linePoints}
+      color1={colors.primary}
+      dataPointsColor1={colors.primary}
+      dataPointsRadius1={4.25}
+      data2={fillPoints}
+      color2="transparent"
+      dataPointsRadius2={3}
+      interpolateMissingValues={false}
+      width={width}
+      height={ROW_HEIGHT * MOODS.length}
+      maxValue={MOODS.length}
+      noOfSections={MOODS.length}
+      initialSpacing={EDGE_SPACING}
+      spacing={(width - 2 * EDGE_SPACING) / (dailyMoods.length - 1)}
+      endSpacing={0}
+      disableScroll
+      hideYAxisText
+      yAxisExtraHeight={FACE_SIZE / 2}
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      rulesColor={colors.border}
+      dashWidth={3}
+      dashGap={4}
+    />
+  );
+}
 
 /** A screen reader gets one summary in place of the chart. */
 export default function TrendChart({ range, daysByDate, average }) {
   const { t } = useTranslation();
-  const colors = useThemeColors();
   const { formatDate, formatNumber } = useFormatters();
   const [plotWidth, setPlotWidth] = useState(0);
 
   const dailyMoods = listDates(range).map((date) => daysByDate[date]?.mood ?? null);
-  // The axis starts at 0 for mood 1, and an undefined value is drawn as a gap.
-  const points = dailyMoods.map((mood) => (mood === null ? { value: undefined } : { value: mood - 1, dataPointColor: colors[`mood-${mood}`] }));
-
   const moods = dailyMoods.filter((mood) => mood !== null);
   const summary = t("trend.summary", {
     average: formatNumber(average, 1),
@@ -36,38 +68,14 @@ export default function TrendChart({ range, daysByDate, average }) {
   return (
     <View accessible role="img" aria-label={summary}>
       <View aria-hidden className="flex-row gap-1">
-        <View className="justify-between" style={{ height: PLOT_HEIGHT + FACE_SIZE }}>
+        <View className="justify-between" style={{ height: PLOT_HEIGHT }}>
           {MOODS_FROM_TOP.map((mood) => (
             <MoodFace key={mood} mood={mood} size={FACE_SIZE} />
           ))}
         </View>
         <View className="flex-1 gap-1" onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}>
-          <View className="overflow-hidden" style={{ height: PLOT_HEIGHT + FACE_SIZE }}>
-            {plotWidth > 0 && (
-              <LineChart
-                data={points}
-                interpolateMissingValues={false}
-                width={plotWidth}
-                height={PLOT_HEIGHT}
-                maxValue={MOODS.length - 1}
-                noOfSections={MOODS.length - 1}
-                initialSpacing={EDGE_SPACING}
-                spacing={(plotWidth - 2 * EDGE_SPACING) / (points.length - 1)}
-                endSpacing={0}
-                disableScroll
-                hideYAxisText
-                yAxisLabelWidth={0}
-                yAxisThickness={0}
-                xAxisType="dashed"
-                xAxisColor={colors.border}
-                rulesColor={colors.border}
-                dashWidth={3}
-                dashGap={4}
-                color={colors.primary}
-                thickness={2}
-                dataPointsRadius={4}
-              />
-            )}
+          <View className="overflow-hidden" style={{ height: PLOT_HEIGHT }}>
+            {plotWidth > 0 && <MoodLine dailyMoods={dailyMoods} width={plotWidth} />}
           </View>
           <View className="flex-row justify-between">
             <AppText variant="caption" color="text-muted">
