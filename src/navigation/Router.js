@@ -10,8 +10,8 @@ import PrivacyCover from "@/scenes/lock/PrivacyCover";
 import OnboardingScreen from "@/scenes/onboarding/OnboardingScreen";
 import CrashScreen from "@/scenes/recovery/CrashScreen";
 import RecoveryScreen from "@/scenes/recovery/RecoveryScreen";
-import { api } from "@/store/api";
 import { selectStatus } from "@/store/appSlice";
+import { resetLockedCache } from "@/store/appState";
 import JournalNavigator from "./JournalNavigator";
 
 const SCREENS_BY_STATUS = { failed: RecoveryScreen, onboarding: OnboardingScreen, locked: LockScreen, unlocked: JournalNavigator };
@@ -31,7 +31,7 @@ export default function Router() {
 
   // This runs after the journal's screens have unmounted. Mounted queries would fill the cache again.
   useEffect(() => {
-    if (status === "locked") dispatch(api.util.resetApiState());
+    if (status === "locked") dispatch(resetLockedCache());
   }, [status, dispatch]);
 
   return (
