@@ -1,3 +1,4 @@
+import dayjs from "dayjs";
 import "dayjs/locale/de";
 import "dayjs/locale/es";
 import "dayjs/locale/fr";
@@ -6,6 +7,8 @@ import "dayjs/locale/pl";
 import "dayjs/locale/pt-br";
 import "dayjs/locale/ru";
 import "dayjs/locale/tr";
+import advancedFormat from "dayjs/plugin/advancedFormat";
+import updateLocale from "dayjs/plugin/updateLocale";
 import de from "./de.json";
 import en from "./en.json";
 import es from "./es.json";
@@ -15,6 +18,13 @@ import pl from "./pl.json";
 import pt from "./pt.json";
 import ru from "./ru.json";
 import tr from "./tr.json";
+
+// The Do token gives French its "1er".
+dayjs.extend(advancedFormat);
+
+// dayjs abbreviates Brazilian weekdays as ordinals, such as "2ª", which read as dates in a calendar.
+dayjs.extend(updateLocale);
+dayjs.updateLocale("pt-br", { weekdaysMin: ["D", "S", "T", "Q", "Q", "S", "S"] });
 
 export const LANGUAGES = {
   en: { nativeName: "English", dayjsLocale: "en", translation: en },

@@ -10,7 +10,7 @@ export const entriesApi = api.injectEndpoints({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
       query:
         ({ queryArg: filter, pageParam: cursor }) =>
-        async (journal) => ({ filter, ...(await journal.listEntries(filter, { cursor })) }),
+        async (journal) => ({ filter, ...(await journal.listEntries(filter, { cursor, pageSize: filter.pageSize })) }),
     }),
     getRecentEntries: build.query({
       query: () => async (journal) => {

@@ -6,11 +6,13 @@ import QueryResult from "@/components/layout/QueryResult";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useListEntriesInfiniteQuery } from "@/store/entriesApi";
 
+const PAGE_SIZE = 5;
+
 /** The balanced thoughts of the completed records that name `trap`, newest first. */
 export default function OwnThoughts({ trap }) {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
-  const recordsQuery = useListEntriesInfiniteQuery({ kind: "record", status: "complete", trap });
+  const recordsQuery = useListEntriesInfiniteQuery({ kind: "record", status: "complete", trap, pageSize: PAGE_SIZE });
 
   function renderRecords({ pages }) {
     const records = pages.flatMap((page) => page.entries);

@@ -5,18 +5,23 @@ import Card from "@/components/base/Card";
 import Divider from "@/components/base/Divider";
 import Heading from "@/components/base/Heading";
 import IconTile from "@/components/base/IconTile";
+import ListCard from "@/components/base/ListCard";
+import SectionHeading from "@/components/base/SectionHeading";
 import CaptionedText from "@/components/entries/CaptionedText";
 import Quote from "@/components/entries/Quote";
 import ScrollScreen from "@/components/layout/ScrollScreen";
 import TopBar from "@/components/layout/TopBar";
 import { TRAP_ICONS } from "@/components/wellbeing/trapIcons";
+import TrapLink from "@/components/wellbeing/TrapLink";
+import { TRAPS } from "@/entities/thoughtRecord";
 import OwnThoughts from "./OwnThoughts";
 
 export default function TrapScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { trap } = route.params;
+  const nextTrap = TRAPS[(TRAPS.indexOf(trap) + 1) % TRAPS.length];
   return (
-    <ScrollScreen header={<TopBar title={t("guide.title")} onBack={navigation.goBack} />}>
+    <ScrollScreen header={<TopBar title={t("guide.title")} onBack={navigation.goBack} />} pageKey={trap}>
       <View className="flex-row items-center gap-3">
         <IconTile icon={TRAP_ICONS[trap]} />
         <View className="flex-1">
@@ -35,6 +40,10 @@ export default function TrapScreen({ route, navigation }) {
       </Card>
       <Heading className="pt-2">{t("guide.ownThoughts")}</Heading>
       <OwnThoughts trap={trap} />
+      <SectionHeading>{t("guide.nextTrap")}</SectionHeading>
+      <ListCard>
+        <TrapLink trap={nextTrap} />
+      </ListCard>
     </ScrollScreen>
   );
 }
