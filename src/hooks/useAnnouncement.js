@@ -1,9 +1,11 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 /** Speaks `message` through the screen reader. */
 export function announceMessage(message) {
-  AccessibilityInfo.announceForAccessibility(message);
+  // VoiceOver cuts off its current speech unless the announcement is queued.
+  if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  else AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Announces `message` each time it changes to a non-empty value. */

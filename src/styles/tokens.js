@@ -57,10 +57,11 @@ export const FONT_FAMILIES = {
   bold: "SourceSans3_700Bold",
 };
 
+// Below a line height of 1.26 em, iOS clips the accents of this font's capitals, such as İ and Š.
 export const TEXT_SIZES = {
-  figure: { fontSize: 36, lineHeight: 44 },
-  title: { fontSize: 28, lineHeight: 34 },
-  question: { fontSize: 24, lineHeight: 30 },
+  figure: { fontSize: 36, lineHeight: 46 },
+  title: { fontSize: 28, lineHeight: 36 },
+  question: { fontSize: 24, lineHeight: 31 },
   heading: { fontSize: 19, lineHeight: 26 },
   writing: { fontSize: 18, lineHeight: 27 },
   input: { fontSize: 17, lineHeight: 22 },

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import AppText from "./AppText";
 import ErrorMessage from "./ErrorMessage";
@@ -12,14 +12,8 @@ function getBorderClasses(hasError, isFocused) {
 
 /** A framed input with an optional `caption` inside the frame and its error below it. */
 export default function TextField({ caption, errorMessage, className, ...inputProps }) {
-  const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const hasError = Boolean(errorMessage);
-
-  // Focusing scrolls the field and its message into view.
-  useEffect(() => {
-    if (hasError) inputRef.current.focus();
-  }, [hasError]);
 
   return (
     <View className="gap-2">
@@ -30,7 +24,6 @@ export default function TextField({ caption, errorMessage, className, ...inputPr
           </AppText>
         )}
         <Input
-          ref={inputRef}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className={clsx("px-4 py-3", inputProps.multiline ? "text-writing" : "text-input", className)}

@@ -57,7 +57,7 @@ export default function TagPicker({ tagIds, newTagName, onChange }) {
           <View className="flex-1">
             <TextField
               label={t("tags.nameLabel")}
-              placeholder={t("tags.nameLabel")}
+              caption={t("tags.nameLabel")}
               value={newTagName}
               onChangeText={(text) => onChange({ newTagName: text })}
               onSubmitEditing={handleAdd}

@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { View } from "react-native";
+import { useImperativeHandle, useRef, useState } from "react";
+import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import SafeScreen from "./SafeScreen";
@@ -7,16 +7,29 @@ import SafeScreen from "./SafeScreen";
 // Leaves room for a field's error message between the caret and the footer.
 const CARET_MARGIN = 56;
 
-/** A screen outside the tabs: a fixed `header`, scrolling content, and a `footer` that stays above the keyboard. A new `pageKey` resets the scroll position. */
-export default function ScrollScreen({ header, footer, pageKey, isScrollEnabled = true, children }) {
+/**
+ * A screen outside the tabs: a fixed `header`, scrolling content, and a `footer` that stays above the keyboard.
+ * A new `pageKey` resets the scroll position.
+ */
+export default function ScrollScreen({ ref, header, footer, pageKey, isScrollEnabled = true, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    /** Uncovers the first field and its error message, which the keyboard or scrolling can hide. */
+    revealFirstField() {
+      Keyboard.dismiss();
+      scrollViewRef.current.scrollTo({ y: 0 });
+    },
+  }));
 
   return (
     <SafeScreen>
       {header}
       <KeyboardAwareScrollView
         key={pageKey}
+        ref={scrollViewRef}
         bottomOffset={footerHeight + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
         scrollEnabled={isScrollEnabled}

@@ -50,6 +50,12 @@ function OpenSheet({ title, message, onClose, children }) {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // After a prevented iOS back swipe, the stack navigator focuses the input again.
+    const subscription = Keyboard.addListener("keyboardWillShow", () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
     setOpenSheetCount((count) => count + 1);
     return () => setOpenSheetCount((count) => count - 1);
   }, [setOpenSheetCount]);

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import AppText from "@/components/base/AppText";
@@ -34,6 +34,7 @@ export default function NoteEditor({ id, note }) {
   const [saveNote] = useSaveNoteMutation();
   const [deleteEntry] = useDeleteEntryMutation();
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const screenRef = useRef(null);
 
   const savedValues = note ? getNoteValues(note) : BLANK_NOTE_VALUES;
   const { values, updateValues, commitAndLeave, hasWriteFailed, discardPrompt } = useEditor({ id, kind: "note", savedValues });
@@ -42,6 +43,7 @@ export default function NoteEditor({ id, note }) {
 
   async function handleSave() {
     setIsSubmitted(true);
+    if (errors.body === "required") screenRef.current.revealFirstField();
     if (Object.keys(errors).length > 0) return;
     if (await commitAndLeave(() => saveNote({ id, values, locale: i18n.language }), CommonActions.goBack())) announceMessage(t("common.saved"));
   }
@@ -60,6 +62,7 @@ export default function NoteEditor({ id, note }) {
 
   return (
     <ScrollScreen
+      ref={screenRef}
       header={<TopBar title={note ? t("entry.note") : t("note.new")} onBack={navigation.goBack} action={<HelpButton />} />}
       footer={footer}
     >

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import MoodCard from "../wizard/MoodCard";
 import RatingSlider from "../wizard/RatingSlider";
 import StepExample from "../wizard/StepExample";
@@ -8,16 +9,18 @@ export default function FeelingStep({ values, onChange, onSlidingChange }) {
   const { t } = useTranslation();
   return (
     <StepLayout stepName="feeling">
-      <MoodCard title={t("wizard.feeling.mood")} selectedMood={values.moodBefore} onSelect={(moodBefore) => onChange({ moodBefore })} />
-      <RatingSlider
-        label={t("wizard.feeling.intensity")}
-        minimumLabel={t("wizard.feeling.intensityMinimum")}
-        maximumLabel={t("wizard.feeling.intensityMaximum")}
-        value={values.emotionIntensityBefore}
-        onChange={(emotionIntensityBefore) => onChange({ emotionIntensityBefore })}
-        onSlidingChange={onSlidingChange}
-      />
-      <StepExample stepName="feeling" />
+      <View className="gap-3">
+        <MoodCard title={t("wizard.feeling.mood")} selectedMood={values.moodBefore} onSelect={(moodBefore) => onChange({ moodBefore })} />
+        <RatingSlider
+          label={t("wizard.feeling.intensity")}
+          minimumLabel={t("wizard.feeling.intensityMinimum")}
+          maximumLabel={t("wizard.feeling.intensityMaximum")}
+          value={values.emotionIntensityBefore}
+          onChange={(emotionIntensityBefore) => onChange({ emotionIntensityBefore })}
+          onSlidingChange={onSlidingChange}
+        />
+        <StepExample stepName="feeling" />
+      </View>
     </StepLayout>
   );
 }

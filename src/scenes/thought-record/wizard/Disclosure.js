@@ -9,7 +9,7 @@ import Touchable from "@/components/base/Touchable";
 export default function Disclosure({ icon, title, children }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <View className="-my-1.5">
+    <View>
       <Touchable label={title} aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} className="min-h-11 flex-row items-center gap-2">
         <Icon icon={icon} color="primary" size={20} />
         <AppText font="semibold" color="primary" className="shrink">
@@ -17,7 +17,7 @@ export default function Disclosure({ icon, title, children }) {
         </AppText>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="primary" size={18} />
       </Touchable>
-      {isExpanded && <View className="mb-1.5 gap-2.5 rounded-chip bg-surface-muted p-4">{children}</View>}
+      {isExpanded && <View className="mb-2 gap-2.5 rounded-chip bg-surface-muted p-4">{children}</View>}
     </View>
   );
 }

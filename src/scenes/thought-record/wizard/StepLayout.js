@@ -12,12 +12,16 @@ const PROMPT_KEYS = ["prompt1", "prompt2", "prompt3"];
 export default function StepLayout({ stepName, quotedThought, followUp, children }) {
   const { t } = useTranslation();
   return (
-    <View className="gap-3">
-      <View className="gap-1">
+    <View className="gap-1">
+      <View className="gap-1 pb-2">
         <Heading variant="question">{t(`wizard.${stepName}.question`)}</Heading>
         <AppText color="text-muted">{t(`wizard.${stepName}.hint`)}</AppText>
+        {quotedThought !== undefined && (
+          <View className="pt-2">
+            <ThoughtQuote thought={quotedThought} />
+          </View>
+        )}
       </View>
-      {quotedThought !== undefined && <ThoughtQuote thought={quotedThought} />}
       {children}
       <Disclosure icon={Lightbulb} title={t("wizard.questionsThatHelp")}>
         {PROMPT_KEYS.map((promptKey) => (

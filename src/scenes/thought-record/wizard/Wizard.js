@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ScrollScreen from "@/components/layout/ScrollScreen";
@@ -24,13 +24,15 @@ export default function Wizard({ id, record, initialStep }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [isSliding, setIsSliding] = useState(false);
-  const wizard = useWizard({ id, record, initialStep });
+  const screenRef = useRef(null);
+  const wizard = useWizard({ id, record, initialStep, onMissingText: () => screenRef.current.revealFirstField() });
   const { currentStep } = wizard.values;
   const Step = STEP_COMPONENTS[currentStep - 1];
   useBackHandler(wizard.openPreviousStep, isFocused);
 
   return (
     <ScrollScreen
+      ref={screenRef}
       header={<WizardHeader step={currentStep} isDraft={wizard.isDraft} isStored={wizard.isStored} />}
       footer={<WizardFooter wizard={wizard} />}
       pageKey={currentStep}

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { SLIDE_DURATION_MS } from "@/components/layout/SlideIn";
-import { BLANK_RECORD_VALUES, getRecordValues, getStepErrors, listInvalidSteps } from "@/entities/thoughtRecord";
+import { BLANK_RECORD_VALUES, getRecordValues, getStepErrors, listInvalidSteps, RECORD_TEXT_FIELDS } from "@/entities/thoughtRecord";
 import { announceMessage } from "@/hooks/useAnnouncement";
 import { useEditor } from "@/hooks/useEditor";
 import { useServices } from "@/hooks/useServices";
@@ -13,7 +13,7 @@ import { useDeleteEntryMutation, useSaveRecordMutation } from "@/store/entriesAp
 import { waitForTimeout } from "@/utils/timers";
 
 /** The wizard's values and actions. `record` is the stored draft or completed record, if there is one. */
-export function useWizard({ id, record, initialStep }) {
+export function useWizard({ id, record, initialStep, onMissingText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -46,8 +46,14 @@ export function useWizard({ id, record, initialStep }) {
     return currentStep === 1 ? navigation.goBack() : openStep(currentStep - 1);
   }
 
+  function showErrors() {
+    setIsSubmitted(true);
+    const stepErrors = getStepErrors(values, currentStep);
+    if (RECORD_TEXT_FIELDS.some((field) => stepErrors[field] === "required")) onMissingText();
+  }
+
   async function openNextStep() {
-    if (listInvalidSteps(values).includes(currentStep)) setIsSubmitted(true);
+    if (listInvalidSteps(values).includes(currentStep)) showErrors();
     else await openStep(currentStep + 1);
   }
 
@@ -55,7 +61,7 @@ export function useWizard({ id, record, initialStep }) {
     const [invalidStep] = listInvalidSteps(values);
     if (invalidStep) {
       if (invalidStep !== currentStep) openStep(invalidStep);
-      setIsSubmitted(true);
+      showErrors();
       return;
     }
     const exitAction = isDraft ? StackActions.replace(ROUTES.summary, { id }) : CommonActions.goBack();
