@@ -15,7 +15,7 @@ module.exports = defineConfig({
   testDir: "test/e2e",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: "100%",
   reporter: "list",
   // The timeouts only end a test that hangs, so they leave room for a loaded machine.
   timeout: 300_000,

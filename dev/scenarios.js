@@ -18,16 +18,22 @@ const SCENARIOS = {
   large: { sample: { dayCount: 3653, entryCount: 10_000 } },
   "write-failure": { sample: DEMO_SAMPLE, failingSqlPattern: /^\s*(INSERT|REPLACE|UPDATE|DELETE)/ },
   "read-failure": { failingSqlPattern: /FROM (notes|thought_records|tags)/ },
+  "erase-failure": { eraseError: new Error("resource busy") },
+  crash: { isDeviceBroken: true },
   "missing-key": { openError: new OpenError("keyMissing", "The scenario has no key") },
   "open-failure": { openError: new Error("unable to open database file") },
   "newer-version": { openError: new OpenError("newerVersion", "The scenario has a newer format version") },
   "no-encryption": { openError: new OpenError("noEncryption", "The scenario has no SQLCipher") },
 };
 
-/** Creates the in-memory database of the scenario `name`, filled through the app's own storage code. */
-export async function createScenarioFile(name, device) {
+function throwScenarioError() {
+  throw new Error("The crash scenario fails to render the Mood and Settings tabs");
+}
+
+/** Creates the device and the in-memory database of the scenario `name`, filled through the app's own storage code. */
+export async function createScenarioServices(name, device) {
   if (!Object.hasOwn(SCENARIOS, name)) throw new RangeError(`scenario must be one of ${Object.keys(SCENARIOS).join(", ")}, received ${name}`);
-  const { sample, pin = null, failingSqlPattern = null, openError = null } = SCENARIOS[name];
+  const { sample, pin = null, isDeviceBroken, ...fileFaults } = SCENARIOS[name];
 
   const databaseFile = await createMemoryFile();
   const clock = createSampleClock();
@@ -37,7 +43,6 @@ export async function createScenarioFile(name, device) {
   if (sample) await writeSampleJournal(journal, clock, sample);
   await journal.close();
 
-  databaseFile.failingSqlPattern = failingSqlPattern;
-  databaseFile.openError = openError;
-  return databaseFile;
+  Object.assign(databaseFile, fileFaults);
+  return { databaseFile, device: isDeviceBroken ? { ...device, getFirstWeekday: throwScenarioError } : device };
 }

@@ -24,6 +24,9 @@
       #root :is(input, textarea) {
         outline: none;
       }
+      #root ::placeholder {
+        color: var(--placeholderTextColor);
+      }
       #root * {
         scrollbar-width: none;
       }
@@ -75,6 +78,8 @@
         <li><a href="?scenario=large">large</a>: ten years</li>
         <li><a href="?scenario=write-failure">write-failure</a></li>
         <li><a href="?scenario=read-failure">read-failure</a></li>
+        <li><a href="?scenario=erase-failure">erase-failure</a></li>
+        <li><a href="?scenario=crash">crash</a>: open Mood</li>
         <li><a href="?scenario=missing-key">missing-key</a></li>
         <li><a href="?scenario=open-failure">open-failure</a></li>
         <li><a href="?scenario=newer-version">newer-version</a></li>

@@ -1,6 +1,6 @@
 import { createSqlJsConnection, openSqlJsDatabase } from "./sqlJs";
 
-/** An unencrypted database in memory. A scenario sets `openError` or `failingSqlPattern`, and erasing clears both. */
+/** An unencrypted database in memory. A scenario sets `openError`, `eraseError` or `failingSqlPattern`. */
 export async function createMemoryFile() {
   let connection = createSqlJsConnection(await openSqlJsDatabase());
 
@@ -11,12 +11,14 @@ export async function createMemoryFile() {
 
   const file = {
     openError: null,
+    eraseError: null,
     failingSqlPattern: null,
     async openConnection() {
       if (file.openError) throw file.openError;
       return { ...connection, runStatement: addFault(connection.runStatement), selectRows: addFault(connection.selectRows) };
     },
     async erase() {
+      if (file.eraseError) throw file.eraseError;
       connection = createSqlJsConnection(await openSqlJsDatabase());
       file.openError = null;
       file.failingSqlPattern = null;

@@ -3,6 +3,7 @@ import { createI18n } from "../../../src/locales/createI18n";
 import { AppPage } from "./AppPage";
 
 const START_TIME = "2027-01-28T09:41:00+02:00";
+const DELIBERATE_ERROR_TEXT = "The crash scenario";
 
 export const test = base.extend({
   language: ["en", { option: true }],
@@ -12,7 +13,7 @@ export const test = base.extend({
   async page({ page, context, baseURL }, runTest) {
     const errors = [];
     page.on("console", (message) => {
-      if (message.type() === "error") errors.push(`console error: ${message.text()}`);
+      if (message.type() === "error" && !message.text().includes(DELIBERATE_ERROR_TEXT)) errors.push(`console error: ${message.text()}`);
     });
     page.on("pageerror", (error) => errors.push(`page error: ${error.message}`));
     page.on("websocket", (webSocket) => errors.push(`WebSocket: ${webSocket.url()}`));

@@ -62,4 +62,15 @@ export async function runRecoveryTour({ app, t, visit }) {
 
   await app.openPreview("no-encryption");
   await visit("recovery-no-encryption", app.getHeading(t("recovery.noEncryption.title")));
+
+  await app.openPreview("erase-failure");
+  await app.openTab(t("tabs.settings"));
+  await app.pressButton(t("erase.title"));
+  await app.fillField(t("erase.prompt", { word: t("erase.word") }), t("erase.word"));
+  await app.pressButton(t("erase.confirm"));
+  await visit("recovery-erase-failed", app.getHeading(t("recovery.eraseFailed.title")));
+
+  await app.openPreview("crash");
+  await app.page.getByRole("tab", { name: t("tabs.mood") }).click();
+  await visit("recovery-crash", app.getHeading(t("recovery.crashTitle")));
 }
