@@ -28,6 +28,7 @@ function createScreenProject(platform, { watchPlugins, ...preset }, testDirector
     ...preset,
     displayName: platform,
     testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
+    clearMocks: true,
     resolver: "react-native-worklets/jest/resolver",
     transform: { ...preset.transform, "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`],
@@ -52,7 +53,7 @@ module.exports = {
       transform: { "\\.js$": ["babel-jest", { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] }] },
       moduleNameMapper: PATH_ALIASES,
     },
-    createScreenProject("ios", iosPreset, ["acceptance", "scenes", "ios"]),
+    createScreenProject("ios", iosPreset, ["acceptance", "app", "scenes", "ios"]),
     createScreenProject("android", androidPreset, ["acceptance", "android"]),
   ],
 };

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createOnboardedStorage, renderApp, restartApp } from "../helpers/app";
 import { backgroundApp } from "../helpers/appState";
 import { addNote } from "../helpers/entries";
-import { enterPin, openTab, pressButton, typeText } from "../helpers/interactions";
+import { enterPin, enterWrongPins, openTab, pressButton, typeText } from "../helpers/interactions";
 import { completeOnboarding } from "../helpers/onboarding";
 import { createTestStorage } from "../helpers/storage";
 import { advanceTime } from "../helpers/timers";
@@ -23,10 +23,6 @@ describe("acceptance check 1: a fresh install", () => {
 });
 
 describe("acceptance check 8: the PIN lock", () => {
-  async function enterFiveWrongPins() {
-    for (let attempt = 0; attempt < 5; attempt += 1) await enterPin("0000");
-  }
-
   beforeEach(async () => {
     await renderApp(await createOnboardedStorage());
     await openTab("Settings");
@@ -41,13 +37,13 @@ describe("acceptance check 8: the PIN lock", () => {
   });
 
   test("starts a 30-second cooldown after five wrong PINs", async () => {
-    await enterFiveWrongPins();
+    await enterWrongPins(5);
     expect(screen.getByText("Try again in 0:30")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "1" })).toBeDisabled();
   });
 
   test("opens Home for the correct PIN after the cooldown", async () => {
-    await enterFiveWrongPins();
+    await enterWrongPins(5);
     await advanceTime(30_000);
     await enterPin("1234");
     expect(screen.getByText("How are you today?")).toBeOnTheScreen();

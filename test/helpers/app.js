@@ -1,5 +1,5 @@
 import { render, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Dimensions } from "react-native";
+import { Dimensions } from "react-native";
 import { createPinFields } from "@/entities/lock";
 import { DEFAULT_SETTINGS } from "@/entities/settings";
 import App from "../../App";
@@ -35,7 +35,6 @@ function trackConnections(databaseFile) {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NOW), doNotFake: ["nextTick", "queueMicrotask"] });
-  AccessibilityInfo.announceForAccessibility.mockClear();
 });
 
 afterEach(closeConnections);

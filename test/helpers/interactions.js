@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
-import { waitForIdle } from "./timers";
+import { advanceTime, waitForIdle } from "./timers";
 
 export async function pressElement(element) {
   await act(async () => fireEvent.press(element));
@@ -40,4 +40,17 @@ export async function pressAndroidBack() {
   await waitForIdle();
 }
 
-export const listAnnouncements = () => AccessibilityInfo.announceForAccessibility.mock.calls.map(([message]) => message);
+/** Lists what VoiceOver was asked to speak. */
+export const listAnnouncements = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([message]) => message);
+
+/** Presses a button twice, with `intervalMs` between the presses. */
+export async function doubleTapButton(name, intervalMs = 120) {
+  const button = screen.getByRole("button", { name });
+  fireEvent.press(button);
+  if (intervalMs > 0) await advanceTime(intervalMs);
+  await pressElement(button);
+}
+
+export async function enterWrongPins(attemptCount) {
+  for (let attempt = 0; attempt < attemptCount; attempt += 1) await enterPin("0000");
+}

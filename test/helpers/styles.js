@@ -10,3 +10,10 @@ export function getBackgroundColor(element) {
   const [view] = element.findAll((node) => node.type === "View" && readColor(node) !== undefined);
   return formatHexColor(readColor(view));
 }
+
+/** Returns the flexDirection of the nearest view that contains both elements. */
+export function getCommonFlexDirection(first, second) {
+  let ancestor = first.parent;
+  while (ancestor.type !== "View" || ancestor.findAll((node) => node === second).length === 0) ancestor = ancestor.parent;
+  return StyleSheet.flatten(ancestor.props.style).flexDirection ?? "column";
+}

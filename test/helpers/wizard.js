@@ -1,4 +1,5 @@
-import { RECORD_VALUES } from "./entries";
+import { renderApp } from "./app";
+import { addDraft, RECORD_VALUES } from "./entries";
 import { pressButton, pressCheckbox, pressRadio, setSliderValue, typeText } from "./interactions";
 
 // Each function enters RECORD_VALUES on one step.
@@ -31,4 +32,12 @@ export async function advanceToStep(stepNumber) {
     await fillStep(step);
     await pressButton("Next");
   }
+}
+
+/** Stores a draft of RECORD_VALUES with `overrides`, renders the app and resumes the draft at `stepNumber`. */
+export async function openDraftAtStep(storage, stepNumber, overrides) {
+  await addDraft(storage, { ...RECORD_VALUES, ...overrides, currentStep: stepNumber });
+  const services = await renderApp(storage);
+  await pressButton(/^Continue at step/);
+  return services;
 }

@@ -2,8 +2,8 @@ import { format } from "node:util";
 
 const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket"];
 
-// @react-navigation/stack prints this once.
-const LIBRARY_WARNING = "InteractionManager has been deprecated";
+// @react-navigation/stack prints the first. @gorhom/bottom-sheet prints the second, because Jest has no native views.
+const LIBRARY_WARNING_PATTERN = /InteractionManager has been deprecated|Couldn't find the scrollable node handle/;
 
 // Violations are collected instead of thrown, so that a catch block in the app cannot hide one.
 const violations = [];
@@ -19,6 +19,6 @@ for (const level of ["warn", "error"]) {
 }
 
 afterEach(() => {
-  const messages = violations.splice(0).filter((message) => !message.includes(LIBRARY_WARNING));
+  const messages = violations.splice(0).filter((message) => !LIBRARY_WARNING_PATTERN.test(message));
   if (messages.length > 0) throw new Error(messages.join("\n"));
 });
