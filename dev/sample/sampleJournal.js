@@ -39,7 +39,7 @@ export async function writeSampleJournal(journal, clock, { dayCount, entryCount 
     const { tags, ...texts } = SAMPLE_RECORDS[recordIndex % SAMPLE_RECORDS.length];
     const beliefBefore = getRandomInteger(13, 19) * 5;
     const ratings = {
-      moodBefore: clampNumber(mood - getRandomInteger(1, 2), 1, 5),
+      moodBefore: clampNumber(mood - Math.round(0.2 + getRandom() * 2), 1, 5),
       moodAfter: mood,
       emotionIntensityBefore: getRandomInteger(10, 18) * 5,
       beliefBefore,

@@ -1,16 +1,18 @@
 import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
 import { clsx } from "clsx";
+import { LinearGradient } from "expo-linear-gradient";
 import BookOpen from "lucide-react-native/icons/book-open";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import House from "lucide-react-native/icons/house";
 import Settings from "lucide-react-native/icons/settings";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import AppText from "@/components/base/AppText";
 import Icon from "@/components/base/Icon";
 import Touchable from "@/components/base/Touchable";
 import { useLayout } from "@/hooks/useLayout";
+import { useThemeColors } from "@/hooks/useThemeColors";
 import { FLOATING_SHADOW } from "@/styles/tokens";
 import { ROUTES } from "./routes";
 
@@ -29,6 +31,7 @@ const TABS = {
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const colors = useThemeColors();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function renderTab(route, index) {
@@ -62,10 +65,11 @@ export default function TabBar({ state, navigation, insets }) {
 
   return (
     <View
-      className="absolute inset-x-3 bottom-0"
+      className="absolute inset-x-0 bottom-0 px-3"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
       onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
     >
+      <LinearGradient colors={[`${colors.background}00`, colors.background]} locations={[0, 0.7]} style={StyleSheet.absoluteFill} />
       <View role="tablist" className="flex-row rounded-sheet bg-header p-1.5" style={{ boxShadow: FLOATING_SHADOW }}>
         {state.routes.map(renderTab)}
       </View>

@@ -28,6 +28,7 @@ export const THEME_COLORS = {
     accent: "#FBEBD7",
     "on-accent": "#5C3D14",
     danger: "#A8322A",
+    "danger-surface": "#FBE9E6",
     "mood-none": "#E1E6E7",
   },
   dark: {
@@ -45,6 +46,7 @@ export const THEME_COLORS = {
     accent: "#3A3022",
     "on-accent": "#F6DDB8",
     danger: "#F2A199",
+    "danger-surface": "#3B2626",
     "mood-none": "#2C393B",
   },
 };

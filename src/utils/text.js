@@ -23,5 +23,5 @@ export function truncateText(text, maxLength) {
   const prefix = Array.from(text.slice(0, maxLength * 2))
     .slice(0, maxLength)
     .join("");
-  return prefix.length < text.length ? `${prefix}…` : text;
+  return prefix.length < text.length ? `${prefix.trimEnd()}…` : text;
 }

@@ -1,6 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { createOnboardedStorage, renderApp } from "../helpers/app";
-import { addCheckins, addRecord } from "../helpers/entries";
+import { addCheckins, addDraft, addRecord, RECORD_VALUES } from "../helpers/entries";
 import { openTab, pressButton } from "../helpers/interactions";
 import { TODAY } from "../helpers/storage";
 import { getCommonFlexDirection } from "../helpers/styles";
@@ -39,6 +39,10 @@ describe.each([
 
   test(`name ${hasLabels ? "every face" : "only the selected face"}`, () => {
     expect(screen.getAllByText(/^(Very low|Low|Okay|Good|Great)$/)).toHaveLength(hasLabels ? 5 : 1);
+  });
+
+  test(`abbreviate weekdays to ${hasLabels ? "three" : "two"} letters`, () => {
+    expect(screen.getByText(hasLabels ? "Thu" : "Th")).toBeOnTheScreen();
   });
 
   test.each(["Get help", "Journal"])(`${hasLabels ? "show" : "hide"} the text of the %s button, which keeps its spoken name`, (name) => {
@@ -90,6 +94,23 @@ describe.each([
   test(`${isDecorated ? "show" : "hide"} the text of the wizard's Back button`, async () => {
     await pressButton("Reframe a thought");
     expect(within(getButton("Back")).queryAllByText("Back")).toHaveLength(isDecorated ? 1 : 0);
+  });
+});
+
+describe("step 7 with text at 200%", () => {
+  beforeEach(async () => {
+    await addDraft(storage, { ...RECORD_VALUES, automaticThought: "x".repeat(60), balancedThought: "" });
+    await renderApp(storage, LARGE_TEXT.options);
+    await pressButton(/^Continue at step 7/);
+  });
+
+  test("collapses a thought of 60 characters", () => {
+    expect(getButton("Show more")).toBeOnTheScreen();
+  });
+
+  test("repeats the field's message above the buttons", async () => {
+    await pressButton("Finish");
+    expect(screen.getAllByText("Write a more balanced view first.")).toHaveLength(2);
   });
 });
 

@@ -48,7 +48,7 @@ export default function EntryCard({ entry, tags, query = "", isDateShown = false
       className={clsx(CARD_CLASSES, "gap-3 px-4 py-3", !isLargeText && "flex-row")}
     >
       <EntryIcon mood={mood} isDraft={type === "draft"} />
-      <View className="shrink grow gap-0.5">
+      <View className={clsx("gap-0.5", !isLargeText && "flex-1")}>
         <AppText variant="caption" font={type === "draft" ? "semibold" : "regular"} color={type === "draft" ? "on-accent" : "text-muted"}>
           {details}
         </AppText>

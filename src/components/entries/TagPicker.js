@@ -36,7 +36,7 @@ export default function TagPicker({ tagIds, newTagName, onChange }) {
 
   return (
     <View className="gap-2">
-      <QueryResult queries={[tagsQuery]}>
+      <QueryResult queries={[tagsQuery]} isInline>
         {(tags) => (
           <View className="-my-1 flex-row flex-wrap gap-x-2">
             {tags.map(({ id, name }) => (

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { View } from "react-native";
 import AppText from "@/components/base/AppText";
 import Heading from "@/components/base/Heading";
@@ -13,7 +14,7 @@ export default function PageIntro({ illustration: Illustration, illustrationWidt
   return (
     <View className="items-center gap-2 px-2 pb-2">
       <Illustration width={isShort ? illustrationWidth * SHORT_SCREEN_SCALE : illustrationWidth} />
-      <Heading variant={isShort ? "question" : "title"} className="text-center">
+      <Heading variant={isShort ? "question" : "title"} className={clsx("mt-1 text-center", !isShort && "max-w-[304px]")}>
         {title}
       </Heading>
       {Boolean(message) && (

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { View } from "react-native";
 import HeaderMountains from "@assets/HeaderMountains";
 import AppText from "@/components/base/AppText";
@@ -6,10 +7,10 @@ import HelpButton from "@/components/wellbeing/HelpButton";
 import SafeScreen from "./SafeScreen";
 
 /** A tab: the teal header, and a rounded sheet that holds `children`. */
-export default function TabScreen({ title, subtitle, headerAction, headerContent, children }) {
+export default function TabScreen({ title, subtitle, subtitleAction, headerContent, children }) {
   return (
     <SafeScreen hasHeaderColor>
-      <View className="gap-3 px-4 pb-4 pt-3">
+      <View className={clsx("gap-3 px-4 pt-3", subtitle ? "pb-1" : "pb-4")}>
         <View className="absolute -bottom-6 right-0">
           <HeaderMountains />
         </View>
@@ -18,13 +19,15 @@ export default function TabScreen({ title, subtitle, headerAction, headerContent
             <Heading variant="title" color="on-header" className="flex-1">
               {title}
             </Heading>
-            {headerAction}
             <HelpButton isOnHeader />
           </View>
           {Boolean(subtitle) && (
-            <AppText color="on-header-muted" className="pl-1">
-              {subtitle}
-            </AppText>
+            <View className="-mt-2 min-h-11 flex-row items-center gap-2 pl-1">
+              <AppText color="on-header-muted" className="flex-1">
+                {subtitle}
+              </AppText>
+              {subtitleAction}
+            </View>
           )}
         </View>
         {headerContent}

@@ -68,7 +68,7 @@ export default function Keypad({ pin, onChange, onConfirm, isDisabled, isBusy })
           isDisabled={isDisabled || !isComplete}
           aria-busy={isBusy}
           onPress={onConfirm}
-          className={isComplete ? "bg-on-header" : "bg-header"}
+          className={isComplete ? "bg-on-header" : "bg-transparent"}
         >
           {isBusy ? (
             <ActivityIndicator aria-label={t("common.loading")} color={colors.header} />

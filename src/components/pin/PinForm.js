@@ -57,7 +57,7 @@ export default function PinForm({ title, hint, blockedMessage, onSubmit, onBack,
             {title}
           </Heading>
           <PinDots digitCount={pin.length} hasError={submitError !== null} />
-          <View className="min-h-11">
+          <View className="mb-2 min-h-11">
             {Boolean(errorMessage) && (
               <AppText role="alert" font="semibold" color="on-header-danger" className="text-center">
                 {errorMessage}

@@ -1,14 +1,15 @@
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
+import Button from "@/components/base/Button";
 import Card from "@/components/base/Card";
 import Divider from "@/components/base/Divider";
-import IconButton from "@/components/base/IconButton";
 import QueryResult from "@/components/layout/QueryResult";
 import TabScreen from "@/components/layout/TabScreen";
 import TabScrollView from "@/components/layout/TabScrollView";
 import CheckinPicker from "@/components/mood/CheckinPicker";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useLayout } from "@/hooks/useLayout";
 import { useTagsQuery } from "@/hooks/useTagsQuery";
 import { setStatus } from "@/store/appSlice";
 import { selectHour, selectToday } from "@/store/clockSlice";
@@ -31,6 +32,7 @@ export default function HomeScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatDay } = useFormatters();
+  const { isCompact } = useLayout();
   const today = useSelector(selectToday);
   const hour = useSelector(selectHour);
   const hasPin = useSelector(selectHasPin);
@@ -40,18 +42,18 @@ export default function HomeScreen() {
   const tagsQuery = useTagsQuery();
 
   const lockButton = (
-    <IconButton
+    <Button
+      variant="headerText"
       icon={Lock}
-      size={20}
-      color="on-header"
+      isLabelHidden={isCompact}
       label={t("home.lockNow")}
       onPress={() => dispatch(setStatus("locked"))}
-      className="bg-header-raised"
+      className="px-3"
     />
   );
 
   return (
-    <TabScreen title={t(`home.greeting.${getDayPeriod(hour)}`)} subtitle={formatDay(today)} headerAction={hasPin && lockButton}>
+    <TabScreen title={t(`home.greeting.${getDayPeriod(hour)}`)} subtitle={formatDay(today)} subtitleAction={hasPin && lockButton}>
       <TabScrollView>
         <QueryResult queries={[weekQuery, recentQuery, boundsQuery, tagsQuery]}>
           {(week, { latestEntries, newestDraft }, dateBounds, tags) => (

@@ -9,11 +9,12 @@ import { MAX_QUERY_LENGTH } from "@/utils/search";
 import { countCodePoints } from "@/utils/text";
 import EntryRow from "./EntryRow";
 import JournalEmptyState from "./JournalEmptyState";
+import JournalFilters from "./JournalFilters";
 import { NEW_NOTE_BUTTON_CLEARANCE } from "./NewNoteButton";
 
 const getEntryId = (entry) => entry.id;
 
-function EntryList({ filter, onClearFilter }) {
+function EntryList({ filter, onChangeSelection, onClearFilter }) {
   const listRef = useRef(null);
   const contentStyle = useTabContentStyle(NEW_NOTE_BUTTON_CLEARANCE);
   const isQueryTooLong = countCodePoints(filter.query) > MAX_QUERY_LENGTH;
@@ -56,13 +57,14 @@ function EntryList({ filter, onClearFilter }) {
       data={entries}
       keyExtractor={getEntryId}
       renderItem={renderEntry}
+      ListHeaderComponent={<JournalFilters tags={tags} kind={filter.kind} tagId={filter.tagId} onChange={onChangeSelection} />}
       ListFooterComponent={footer}
       onEndReached={handleEndReached}
-      initialNumToRender={6}
+      initialNumToRender={4}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...contentStyle, paddingTop: 4 }}
+      contentContainerStyle={contentStyle}
     />
   );
 }

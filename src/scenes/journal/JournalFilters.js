@@ -1,37 +1,29 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import Chip from "@/components/base/Chip";
+import SegmentedControl from "@/components/base/SegmentedControl";
 
 const KINDS = [null, "note", "record"];
 
-export default function JournalFilters({ tags, kind, tagId, onChangeKind, onChangeTagId }) {
+/** `onChange` receives the changed field of `{ kind, tagId }`. */
+function JournalFilters({ tags = [], kind, tagId, onChange }) {
   const { t } = useTranslation();
+  const kindOptions = KINDS.map((value) => ({ value, title: t(`journal.kinds.${value ?? "all"}`) }));
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="items-center gap-2.5 px-4 pb-1 pt-3"
-      >
-        <View role="radiogroup" aria-label={t("journal.kindFilter")} className="flex-row gap-1.5">
-          {KINDS.map((value) => (
-            <Chip
-              key={value ?? "all"}
-              role="radio"
-              label={t(`journal.kinds.${value ?? "all"}`)}
-              isChecked={value === kind}
-              onPress={() => onChangeKind(value)}
-            />
-          ))}
-        </View>
-        {tags.length > 0 && <View className="h-6 w-px bg-border" />}
-        <View role="group" aria-label={t("journal.tagFilter")} className="flex-row gap-1.5">
-          {tags.map(({ id, name }) => (
-            <Chip key={id} role="checkbox" label={name} isChecked={id === tagId} onPress={() => onChangeTagId(id === tagId ? null : id)} />
-          ))}
-        </View>
-      </ScrollView>
+    <View className="gap-1.5 pb-2">
+      <SegmentedControl label={t("journal.kindFilter")} options={kindOptions} selectedValue={kind} onSelect={(value) => onChange({ kind: value })} />
+      {tags.length > 0 && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" className="-mx-4">
+          <View role="group" aria-label={t("journal.tagFilter")} className="flex-row gap-2 px-4">
+            {tags.map(({ id, name }) => (
+              <Chip key={id} role="checkbox" label={name} isChecked={id === tagId} onPress={() => onChange({ tagId: id === tagId ? null : id })} />
+            ))}
+          </View>
+        </ScrollView>
+      )}
     </View>
   );
 }
+
+export default memo(JournalFilters);

@@ -4,35 +4,34 @@ import { useDebounce } from "use-debounce";
 import TabScreen from "@/components/layout/TabScreen";
 import { useTagsQuery } from "@/hooks/useTagsQuery";
 import EntryList from "./EntryList";
-import JournalFilters from "./JournalFilters";
 import NewNoteButton from "./NewNoteButton";
 import SearchField from "./SearchField";
 
-// Short enough to feel immediate, and long enough that a burst of keys starts one scan.
-const SEARCH_DELAY_MS = 40;
+// The first key searches at once. Keys that follow within this delay share one more scan.
+const SEARCH_DELAY_MS = 100;
+
+const EMPTY_SELECTION = { kind: null, tagId: null };
 
 export default function JournalScreen() {
   const { t } = useTranslation();
   const { data: tags = [] } = useTagsQuery();
   const [searchText, setSearchText] = useState("");
-  const [kind, setKind] = useState(null);
-  const [selectedTagId, setSelectedTagId] = useState(null);
+  const [selection, setSelection] = useState(EMPTY_SELECTION);
 
-  const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS, { leading: true });
   // The selected tag can be deleted in Settings while this tab stays mounted.
-  const tagId = tags.some((tag) => tag.id === selectedTagId) ? selectedTagId : null;
-  const filter = useMemo(() => ({ query, kind, tagId }), [query, kind, tagId]);
+  const tagId = tags.some((tag) => tag.id === selection.tagId) ? selection.tagId : null;
+  const filter = useMemo(() => ({ query, kind: selection.kind, tagId }), [query, selection.kind, tagId]);
 
+  const changeSelection = useCallback((changes) => setSelection((previous) => ({ ...previous, ...changes })), []);
   const clearFilter = useCallback(() => {
     setSearchText("");
-    setKind(null);
-    setSelectedTagId(null);
+    setSelection(EMPTY_SELECTION);
   }, []);
 
   return (
     <TabScreen title={t("tabs.journal")} headerContent={<SearchField value={searchText} onChangeText={setSearchText} />}>
-      <JournalFilters tags={tags} kind={kind} tagId={tagId} onChangeKind={setKind} onChangeTagId={setSelectedTagId} />
-      <EntryList filter={filter} onClearFilter={clearFilter} />
+      <EntryList filter={filter} onChangeSelection={changeSelection} onClearFilter={clearFilter} />
       <NewNoteButton />
     </TabScreen>
   );

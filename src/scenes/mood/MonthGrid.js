@@ -14,12 +14,19 @@ import { buildMonthGrid, getDayOfMonth, listWeekdays } from "@/utils/date";
 function DayCell({ date, day, today }) {
   const mood = day?.mood ?? null;
   const isEmptyFutureDay = date > today && !day;
+  const isToday = date === today;
   return (
-    <DayButton date={date} mood={mood} isToday={date === today} disabled={isEmptyFutureDay} className="p-0.5">
+    <DayButton
+      date={date}
+      mood={mood}
+      isToday={isToday}
+      disabled={isEmptyFutureDay}
+      className={clsx("rounded-[14px] border-2", isToday ? "border-primary" : "border-surface")}
+    >
       <View
         className={clsx(
-          "items-center rounded-cell border-2",
-          date === today ? "border-primary" : "border-transparent",
+          "items-center rounded-cell",
+          isToday ? "border-2 border-surface" : "p-0.5",
           isEmptyFutureDay ? "bg-surface" : getMoodBackgroundClass(mood),
         )}
       >

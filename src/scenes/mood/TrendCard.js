@@ -54,7 +54,9 @@ function TrendCard() {
   const trendQuery = useGetDaysQuery(getTrailingRange(today, TREND_DAY_COUNT));
   return (
     <Card>
-      <QueryResult queries={[trendQuery]}>{(days) => <Trend {...days} />}</QueryResult>
+      <QueryResult queries={[trendQuery]} isInline>
+        {(days) => <Trend {...days} />}
+      </QueryResult>
     </Card>
   );
 }

@@ -8,6 +8,7 @@ export default function NoteScreen({ route }) {
   const isNew = id === NEW_NOTE_ID;
   const noteQuery = useGetEntrySnapshotQuery({ kind: "note", id, routeKey: route.key }, { skip: isNew });
 
-  if (!isNew && !noteQuery.data) return <EntryFallbackScreen entryQuery={noteQuery} />;
+  // Null data means an invalid row. The editor still opens, so that its unsaved edit can be saved or discarded.
+  if (!isNew && noteQuery.data === undefined) return <EntryFallbackScreen entryQuery={noteQuery} />;
   return <NoteEditor id={id} note={noteQuery.data} />;
 }

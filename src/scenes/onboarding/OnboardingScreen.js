@@ -55,11 +55,13 @@ export default function OnboardingScreen() {
 
   return (
     <ScrollScreen header={<TopBar onBack={pageIndex > 0 && handleBack} />} footer={footer} pageKey={pageIndex}>
-      <SlideIn direction={direction}>
-        <View className="gap-3 px-1">
-          <Page />
-        </View>
-      </SlideIn>
+      <View className="grow justify-center pb-6">
+        <SlideIn direction={direction}>
+          <View className="gap-3 px-1">
+            <Page />
+          </View>
+        </SlideIn>
+      </View>
     </ScrollScreen>
   );
 }

@@ -43,7 +43,7 @@ function YearCard() {
       <View className="-m-2">
         <YearStepper year={year} lastYear={getYear(lastDate)} onChange={setYear} />
       </View>
-      <QueryResult queries={[yearQuery]}>
+      <QueryResult queries={[yearQuery]} isInline>
         {({ range, daysByDate }) => (
           <View className="-mx-1.5 flex-row flex-wrap">
             {listMonths(getYear(range.startDate)).map((month) => (

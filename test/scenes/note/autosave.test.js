@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { waitForTimeout } from "@/utils/timers";
 import { createOnboardedStorage, renderApp, restartApp } from "../../helpers/app";
 import { setAppState } from "../../helpers/appState";
-import { pressButton } from "../../helpers/interactions";
+import { pressButton, typeText } from "../../helpers/interactions";
 import { advanceTime, waitForAutosave } from "../../helpers/timers";
 
 let storage;
@@ -32,6 +32,22 @@ test("refetches nothing", async () => {
   storage.driver.setInterceptor(recordSql);
   await waitForAutosave();
   expect(recordSql.mock.calls.map(([sql]) => sql.split(" ")[0])).toEqual(["BEGIN", "REPLACE", "COMMIT"]);
+});
+
+test("renders no text of the covered screens again for a keystroke", async () => {
+  // An element gets a new props object each time it renders.
+  const listCoveredTextProps = () =>
+    screen
+      .getAllByText(/./, { includeHiddenElements: true })
+      .filter((text) => isHiddenFromAccessibility(text))
+      .map((text) => text.props);
+  await waitForAutosave();
+  const previousProps = new Set(listCoveredTextProps());
+  expect(previousProps.size).toBeGreaterThan(0);
+
+  await typeText("Your note", "Half a sentence.");
+  await waitForAutosave();
+  expect(listCoveredTextProps().filter((props) => !previousProps.has(props))).toEqual([]);
 });
 
 test("does not bring the edit back when its delay ends during a slow Save", async () => {

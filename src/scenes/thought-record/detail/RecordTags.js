@@ -49,7 +49,11 @@ export default function RecordTags({ record }) {
         )}
       </View>
       {isEditing && <TagPicker tagIds={record.tagIds} newTagName={newTagName} onChange={handleChange} />}
-      {!isEditing && hasTags && <QueryResult queries={[tagsQuery]}>{(tags) => <BadgeList labels={listTagNames(tags, record.tagIds)} />}</QueryResult>}
+      {!isEditing && hasTags && (
+        <QueryResult queries={[tagsQuery]} isInline>
+          {(tags) => <BadgeList labels={listTagNames(tags, record.tagIds)} />}
+        </QueryResult>
+      )}
       {isError && <WriteError />}
     </Card>
   );

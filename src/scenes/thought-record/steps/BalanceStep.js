@@ -1,5 +1,6 @@
 import Scale from "lucide-react-native/icons/scale";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import CaptionedText from "@/components/entries/CaptionedText";
 import { getBeliefAfter } from "@/entities/thoughtRecord";
 import BeliefSlider from "../wizard/BeliefSlider";
@@ -13,7 +14,7 @@ const EVIDENCE_FIELDS = ["evidenceFor", "evidenceAgainst"];
 export default function BalanceStep({ values, errors, onChange, onSlidingChange }) {
   const { t } = useTranslation();
   const ratings = (
-    <>
+    <View className="gap-3">
       <BeliefSlider
         label={t("wizard.balance.belief")}
         value={getBeliefAfter(values)}
@@ -21,7 +22,7 @@ export default function BalanceStep({ values, errors, onChange, onSlidingChange 
         onSlidingChange={onSlidingChange}
       />
       <MoodCard title={t("wizard.balance.mood")} selectedMood={values.moodAfter} onSelect={(moodAfter) => onChange({ moodAfter })} />
-    </>
+    </View>
   );
 
   return (

@@ -4,7 +4,7 @@ import StepLayout from "../wizard/StepLayout";
 export default function SituationStep({ values, errors, onChange }) {
   return (
     <StepLayout stepName="situation">
-      <StepField stepName="situation" field="situation" values={values} errors={errors} onChange={onChange} />
+      <StepField stepName="situation" field="situation" values={values} errors={errors} onChange={onChange} autoFocus={values.situation === ""} />
     </StepLayout>
   );
 }

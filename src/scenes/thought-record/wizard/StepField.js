@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import WritingField from "@/components/base/WritingField";
 
 /** The text field of a step, for the record's `field`. The step's example is its placeholder. */
-export default function StepField({ stepName, field, values, errors, onChange }) {
+export default function StepField({ stepName, field, values, errors, onChange, autoFocus }) {
   const { t } = useTranslation();
   return (
     <WritingField
@@ -10,6 +10,7 @@ export default function StepField({ stepName, field, values, errors, onChange })
       placeholder={t(`wizard.${stepName}.example`)}
       value={values[field]}
       onChangeText={(text) => onChange({ [field]: text })}
+      autoFocus={autoFocus}
       errorMessage={errors[field] === "required" && t(`wizard.required.${field}`)}
     />
   );

@@ -3,16 +3,19 @@ import { useTranslation } from "react-i18next";
 import AppText from "@/components/base/AppText";
 import Touchable from "@/components/base/Touchable";
 import Quote from "@/components/entries/Quote";
+import { useLayout } from "@/hooks/useLayout";
 import { collapseWhitespace, truncateText } from "@/utils/text";
 
 const COLLAPSED_LENGTH = 90;
+const COMPACT_COLLAPSED_LENGTH = 45;
 
 /** A long thought starts collapsed, to leave room for typing above the keyboard. */
 export default function ThoughtQuote({ thought }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const singleLine = collapseWhitespace(thought.trim());
-  const collapsedText = truncateText(singleLine, COLLAPSED_LENGTH);
+  const collapsedText = truncateText(singleLine, isCompact ? COMPACT_COLLAPSED_LENGTH : COLLAPSED_LENGTH);
   const toggleLabel = isExpanded ? t("common.showLess") : t("common.showMore");
 
   return (

@@ -40,17 +40,20 @@ function CompletedRecordButtons({ wizard, isLastStep }) {
 
 export default function WizardFooter({ wizard }) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const Buttons = wizard.isDraft ? DraftButtons : CompletedRecordButtons;
-  // A text field shows its own message. A missing choice can be scrolled out of view, so its message is here.
-  const missingChoice = Object.keys(wizard.errors).find((field) => !RECORD_TEXT_FIELDS.includes(field));
+  const isLastStep = wizard.values.currentStep === STEP_COUNT;
+  // A text field shows its own message. The footer has those that can be out of view: a choice, or step 7's field on a short screen.
+  const isFieldOutOfView = (field) => !RECORD_TEXT_FIELDS.includes(field) || (isLastStep && isShort);
+  const missingField = Object.keys(wizard.errors).find((field) => wizard.errors[field] === "required" && isFieldOutOfView(field));
 
   return (
     <>
-      {missingChoice && <ErrorMessage message={t(`wizard.required.${missingChoice}`)} />}
+      {missingField && <ErrorMessage message={t(`wizard.required.${missingField}`)} />}
       {Object.values(wizard.errors).includes("tooLong") && <ErrorMessage message={t("errors.shortenText")} />}
       {wizard.hasWriteFailed && <WriteError />}
       <View className="flex-row gap-3">
-        <Buttons wizard={wizard} isLastStep={wizard.values.currentStep === STEP_COUNT} />
+        <Buttons wizard={wizard} isLastStep={isLastStep} />
       </View>
     </>
   );
