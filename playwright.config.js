@@ -33,7 +33,7 @@ module.exports = defineConfig({
   projects: [
     { name: "e2e", testMatch: "*.spec.js" },
     { name: "screenshots", testMatch: "screenshots.js", use: { deviceScaleFactor: 2 } },
-    { name: "bench", testDir: "bench/screens", testMatch: "index.js", timeout: 1_800_000, use: { contextOptions: { hasTouch: true } } },
+    { name: "bench", testDir: "bench/screens", testMatch: "index.js", timeout: 600_000, use: { contextOptions: { hasTouch: true } } },
   ],
   webServer: { command: `node test/e2e/support/server.js ${port}`, url: baseURL },
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
 import { THEME_COLORS } from "@/styles/tokens";
 
@@ -14,7 +15,7 @@ const FEATURES_BY_MOOD = {
   5: { strokedPath: "M13.5 20.5q3.5-5.5 7 0M27.5 20.5q3.5-5.5 7 0", filledPath: "M16 26.5h16a1 1 0 0 1 1 1a9 9.5 0 0 1-18 0a1 1 0 0 1 1-1" },
 };
 
-export default function MoodFace({ mood, size }) {
+function MoodFace({ mood, size }) {
   const { strokedPath, filledPath } = FEATURES_BY_MOOD[mood];
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48">
@@ -24,3 +25,5 @@ export default function MoodFace({ mood, size }) {
     </Svg>
   );
 }
+
+export default memo(MoodFace);

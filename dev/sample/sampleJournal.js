@@ -21,7 +21,7 @@ export async function writeSampleJournal(journal, clock, { dayCount, entryCount 
   const tagIdsByName = new Map();
   const noteCountsByMood = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
 
-  async function selectTags(names) {
+  async function createTagSelection(names) {
     for (const name of names.filter((other) => !tagIdsByName.has(other))) {
       tagIdsByName.set(name, (await journal.findOrCreateTag({ name, locale: "en" })).id);
     }
@@ -32,7 +32,7 @@ export async function writeSampleJournal(journal, clock, { dayCount, entryCount 
     const notes = SAMPLE_NOTES_BY_MOOD[mood];
     const { body, tags } = notes[noteCountsByMood[mood] % notes.length];
     noteCountsByMood[mood] += 1;
-    await journal.saveNote({ id: NEW_NOTE_ID, values: { body, mood, ...(await selectTags(tags)) }, locale: "en" });
+    await journal.saveNote({ id: NEW_NOTE_ID, values: { body, mood, ...(await createTagSelection(tags)) }, locale: "en" });
   }
 
   async function writeRecord(recordIndex, mood) {
@@ -46,7 +46,7 @@ export async function writeSampleJournal(journal, clock, { dayCount, entryCount 
       beliefAfter: beliefBefore - getRandomInteger(2, 10) * 5,
     };
     const id = await journal.saveRecord({ id: crypto.randomUUID(), values: { ...texts, ...ratings } });
-    await journal.saveRecordTags({ id, values: await selectTags(tags), locale: "en" });
+    await journal.saveRecordTags({ id, values: await createTagSelection(tags), locale: "en" });
   }
 
   const activeDays = Array.from({ length: dayCount }, (_, index) => dayCount - 1 - index).filter((daysAgo) => !isSkippedDay(daysAgo));

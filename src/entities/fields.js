@@ -2,7 +2,7 @@ import { z } from "zod";
 import { clampNumber } from "@/utils/math";
 import { cleanText, countCodePoints } from "@/utils/text";
 
-export const MAX_TEXT_LENGTH = 20_000;
+const MAX_TEXT_LENGTH = 20_000;
 
 export const countExcessCharacters = (text) => Math.max(0, countCodePoints(cleanText(text)) - MAX_TEXT_LENGTH);
 

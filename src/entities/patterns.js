@@ -3,9 +3,9 @@ import { computeMean } from "@/utils/math";
 import { listDaysWithMood, MOODS } from "./mood";
 import { computeBeliefDelta, computeMoodDelta, TRAPS } from "./thoughtRecord";
 
-export const MIN_REFRAMING_RECORD_COUNT = 3;
-export const MIN_TAG_DAY_COUNT = 5;
-export const MIN_WEEKDAY_DAY_COUNT = 3;
+const MIN_REFRAMING_RECORD_COUNT = 3;
+const MIN_TAG_DAY_COUNT = 5;
+const MIN_WEEKDAY_DAY_COUNT = 3;
 
 // In this module `records` are completed records, and `days` are the days that have a mood.
 

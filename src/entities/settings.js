@@ -29,7 +29,7 @@ export const storedSettingsSchema = z
   .refine((settings) => (settings.pinHash === null) === (settings.pinSalt === null), { path: ["pinHash"] });
 
 /** Returns the first supported code in `languageCodes`, which are in the user's order of preference. */
-export function selectSupportedLocale(languageCodes) {
+export function findSupportedLocale(languageCodes) {
   return languageCodes.find((code) => LOCALES.includes(code)) ?? DEFAULT_SETTINGS.locale;
 }
 

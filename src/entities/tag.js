@@ -2,7 +2,7 @@ import { z } from "zod";
 import { cleanText, collapseWhitespace, countCodePoints } from "@/utils/text";
 import { idSchema, timestampSchema } from "./fields";
 
-export const MAX_TAG_NAME_LENGTH = 30;
+const MAX_TAG_NAME_LENGTH = 30;
 
 const isWithinLimit = (name) => countCodePoints(name) <= MAX_TAG_NAME_LENGTH;
 

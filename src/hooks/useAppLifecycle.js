@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useDispatch } from "react-redux";
-import { handleAppStateChange } from "@/store/appState";
 import { refreshClock } from "@/store/clockSlice";
+import { handleAppStateChange } from "@/store/lifecycle";
 import { openJournal } from "@/store/startup";
 
 const MINUTE_MS = 60_000;

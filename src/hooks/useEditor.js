@@ -1,9 +1,11 @@
+import { CommonActions } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector, useStore } from "react-redux";
 import { hasChangedValues } from "@/entities/edit";
 import { BLANK_RECORD_VALUES } from "@/entities/thoughtRecord";
 import { storeEdits } from "@/store/autosave";
 import { changeEdit, selectAutosaveStatus, selectEditValues } from "@/store/editsSlice";
+import { announceMessage } from "./useAnnouncement";
 import { useLeaveGuard } from "./useLeaveGuard";
 
 /**
@@ -20,7 +22,8 @@ export function useEditor({ id, kind, savedValues, initialOverrides }) {
   const latestValuesRef = useRef(values);
   const [hasCommitFailed, setHasCommitFailed] = useState(false);
 
-  const { blockedAction, cancelLeaving, leaveScreen, isLeaving } = useLeaveGuard(kind !== "draft" && hasChangedValues(values, savedValues));
+  const discardEdit = () => dispatch(changeEdit({ id, kind, values: null }));
+  const { discardPrompt, leaveScreen, isLeaving } = useLeaveGuard(kind !== "draft" && hasChangedValues(values, savedValues), discardEdit);
 
   useEffect(() => () => dispatch(storeEdits()), [dispatch]);
 
@@ -34,8 +37,8 @@ export function useEditor({ id, kind, savedValues, initialOverrides }) {
     dispatch(changeEdit({ id, kind, values: hasChangedValues(nextValues, baselineValues) ? nextValues : null }));
   }
 
-  /** Runs the mutation that saves or deletes the entry, leaves with `exitAction` when it succeeds, and returns whether it did. */
-  async function commitAndLeave(runMutation, exitAction) {
+  /** Runs the mutation that saves or deletes the entry, and returns whether it succeeded. */
+  async function commitAndLeave(runMutation, successMessage, exitAction = CommonActions.goBack()) {
     if (isLeaving) return false;
     setHasCommitFailed(false);
     const { error } = await runMutation();
@@ -43,14 +46,10 @@ export function useEditor({ id, kind, savedValues, initialOverrides }) {
       setHasCommitFailed(true);
       dispatch(storeEdits());
     } else {
+      announceMessage(successMessage);
       leaveScreen(exitAction);
     }
     return !error;
-  }
-
-  function discardAndLeave() {
-    dispatch(changeEdit({ id, kind, values: null }));
-    leaveScreen(blockedAction);
   }
 
   return {
@@ -59,6 +58,6 @@ export function useEditor({ id, kind, savedValues, initialOverrides }) {
     commitAndLeave,
     isStored: autosaveStatus === "stored",
     hasWriteFailed: hasCommitFailed || autosaveStatus === "failed",
-    discardPrompt: { isOpen: blockedAction !== null, onDiscard: discardAndLeave, onClose: cancelLeaving },
+    discardPrompt,
   };
 }

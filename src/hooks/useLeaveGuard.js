@@ -2,10 +2,10 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 /**
- * While `isGuarded`, holds back every navigation action that would remove the screen, as `blockedAction`.
+ * While `isGuarded`, holds back every navigation action that would remove the screen, and opens `discardPrompt`.
  * `leaveScreen(action)` lifts the guard and then dispatches `action`.
  */
-export function useLeaveGuard(isGuarded) {
+export function useLeaveGuard(isGuarded, onDiscard) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const [exitAction, setExitAction] = useState(null);
@@ -22,5 +22,11 @@ export function useLeaveGuard(isGuarded) {
     setExitAction(action);
   }
 
-  return { blockedAction, cancelLeaving: () => setBlockedAction(null), leaveScreen, isLeaving: exitAction !== null };
+  function handleDiscard() {
+    onDiscard?.();
+    leaveScreen(blockedAction);
+  }
+
+  const discardPrompt = { isOpen: blockedAction !== null, onDiscard: handleDiscard, onClose: () => setBlockedAction(null) };
+  return { discardPrompt, leaveScreen, isLeaving: exitAction !== null };
 }

@@ -11,7 +11,7 @@ import OnboardingScreen from "@/scenes/onboarding/OnboardingScreen";
 import CrashScreen from "@/scenes/recovery/CrashScreen";
 import RecoveryScreen from "@/scenes/recovery/RecoveryScreen";
 import { selectStatus } from "@/store/appSlice";
-import { resetLockedCache } from "@/store/appState";
+import { resetLockedCache } from "@/store/lock";
 import JournalNavigator from "./JournalNavigator";
 
 const SCREENS_BY_STATUS = { failed: RecoveryScreen, onboarding: OnboardingScreen, locked: LockScreen, unlocked: JournalNavigator };

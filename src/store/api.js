@@ -13,7 +13,7 @@ async function runJournalOperation(operation, { extra, endpoint }) {
 // "Entries" covers everything that is read from notes and records, except the paged lists, which `entryListCache` updates in place.
 export const api = createApi({
   baseQuery: runJournalOperation,
-  tagTypes: ["Entries", "Checkins", "Tags"],
+  tagTypes: ["Entries", "Drafts", "Checkins", "Tags"],
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });

@@ -1,8 +1,6 @@
 import { api, invalidateOnSuccess } from "./api";
 import { refreshListedEntry } from "./entryListCache";
 
-const LATEST_ENTRY_COUNT = 3;
-
 export const entriesApi = api.injectEndpoints({
   endpoints: (build) => ({
     // Each page repeats its filter, so a screen can keep showing the previous results while the next ones load.
@@ -13,12 +11,8 @@ export const entriesApi = api.injectEndpoints({
         async (journal) => ({ filter, ...(await journal.listEntries(filter, { cursor, pageSize: filter.pageSize })) }),
     }),
     getRecentEntries: build.query({
-      query: () => async (journal) => {
-        const latestPage = await journal.listEntries({ status: "complete" }, { pageSize: LATEST_ENTRY_COUNT });
-        const draftPage = await journal.listEntries({ kind: "record", status: "draft" }, { pageSize: 1 });
-        return { latestEntries: latestPage.entries, newestDraft: draftPage.entries[0] ?? null };
-      },
-      providesTags: ["Entries"],
+      query: () => (journal) => journal.getRecentEntries(),
+      providesTags: ["Entries", "Drafts"],
     }),
     getEntry: build.query({
       query: (entryKey) => (journal) => journal.getEntry(entryKey),
@@ -53,7 +47,7 @@ export const entriesApi = api.injectEndpoints({
     }),
     storeDraft: build.mutation({
       query: (edit) => (journal) => (edit.values ? journal.saveDraft(edit) : journal.deleteDraft(edit.id)),
-      invalidatesTags: invalidateOnSuccess(["Entries"]),
+      invalidatesTags: invalidateOnSuccess(["Drafts"]),
       onQueryStarted: refreshListedEntry,
     }),
     storeEdit: build.mutation({

@@ -11,7 +11,7 @@ const moodsApi = api.injectEndpoints({
     }),
     getDateBounds: build.query({
       query: () => (journal) => journal.getDateBounds(),
-      providesTags: MOOD_SOURCE_TAGS,
+      providesTags: [...MOOD_SOURCE_TAGS, "Drafts"],
     }),
     getPatterns: build.query({
       query: (range) => (journal) => journal.getPatterns(range),

@@ -1,13 +1,13 @@
 import { createPinFields } from "@/entities/lock";
-import { DEFAULT_SETTINGS, selectSupportedLocale } from "@/entities/settings";
+import { DEFAULT_SETTINGS, findSupportedLocale } from "@/entities/settings";
 import { api } from "./api";
-import { setFailure, setStatus } from "./appSlice";
+import { selectStatus, setFailure, setStatus } from "./appSlice";
 import { refreshClock } from "./clockSlice";
 import { setStoredEdits } from "./editsSlice";
 import { settingsApi } from "./settingsApi";
 import { applySettings, selectSettings } from "./settingsSlice";
 
-export const createInitialSettings = (device) => ({ ...DEFAULT_SETTINGS, locale: selectSupportedLocale(device.getLanguageCodes()) });
+export const createInitialSettings = (device) => ({ ...DEFAULT_SETTINGS, locale: findSupportedLocale(device.getLanguageCodes()) });
 
 function getStatusAfterOpening(settings) {
   if (settings === null) return "onboarding";
@@ -42,7 +42,8 @@ export function finishOnboarding(pin) {
 
 export function eraseAllData() {
   return async (dispatch, getState, { journal, logger }) => {
-    dispatch(setStatus("starting"));
+    // This unmounts every screen that reads the journal. The recovery screen stays, to report another failure.
+    if (selectStatus(getState()) !== "failed") dispatch(setStatus("starting"));
     // The edits go first, so that no pending autosave writes old text into the next journal.
     dispatch(setStoredEdits([]));
     try {

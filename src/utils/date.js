@@ -7,7 +7,7 @@ dayjs.extend(utc);
 const DATE_FORMAT = "YYYY-MM-DD";
 
 export const DAYS_PER_WEEK = 7;
-export const MONTHS_PER_YEAR = 12;
+const MONTHS_PER_YEAR = 12;
 
 export const parseDate = (date) => dayjs.utc(date);
 

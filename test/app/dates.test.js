@@ -53,6 +53,15 @@ test("keeps a note from 1 January in Auckland on that date when it is edited in 
   expect(await storage.runRawSql("SELECT body, entryDate FROM notes")).toEqual([{ body: "Edited", entryDate: "2027-01-01" }]);
 });
 
+test("reaches next month when it holds a check-in from further east", async () => {
+  jest.setSystemTime(new Date("2027-01-31T15:00:00-10:00"));
+  await storage.journal.saveCheckin({ date: "2027-02-01", mood: 4 });
+  await renderApp(storage, { timeZone: "Pacific/Honolulu" });
+  await openTab("Mood");
+  await pressButton("Next month");
+  expect(screen.getByRole("button", { name: "Monday, February 1, Good" })).toBeEnabled();
+});
+
 test("shows 31 distinct days for October 2025 in Vilnius", async () => {
   jest.setSystemTime(new Date("2025-10-26T12:00:00+02:00"));
   await renderApp(storage, { timeZone: "Europe/Vilnius" });

@@ -1,4 +1,4 @@
-import { getLocaleFirstWeekday, selectSupportedLocale } from "@/entities/settings";
+import { getLocaleFirstWeekday, findSupportedLocale } from "@/entities/settings";
 
 test.each(["en", "pt"])("the week starts on Sunday in %s", (locale) => {
   expect(getLocaleFirstWeekday(locale)).toBe(0);
@@ -13,5 +13,5 @@ test.each([
   [["ja", null, "de"], "de"],
   [["ja"], "en"],
 ])("the device languages %j select %s", (languageCodes, expected) => {
-  expect(selectSupportedLocale(languageCodes)).toBe(expected);
+  expect(findSupportedLocale(languageCodes)).toBe(expected);
 });

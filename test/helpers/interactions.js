@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 import { advanceTime, waitForIdle } from "./timers";
 
-export async function pressElement(element) {
+async function pressElement(element) {
   await act(async () => fireEvent.press(element));
   await waitForIdle();
 }

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-/** The root of a screen: its ground, a status bar that contrasts with it, and padding for the notch. */
+/** The root of a screen: its background, a status bar that contrasts with it, and padding for the notch. */
 export default function SafeScreen({ hasHeaderColor = false, children }) {
   const insets = useSafeAreaInsets();
   return (

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useChangeEffect } from "@/hooks/useChangeEffect";
 import SafeScreen from "./SafeScreen";
 
 // Leaves room for a field's error message between the caret and the footer.
@@ -16,6 +17,8 @@ export default function ScrollScreen({ ref, header, footer, pageKey, isScrollEna
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef(null);
 
+  useChangeEffect(pageKey, () => scrollViewRef.current.scrollTo({ y: 0, animated: false }));
+
   useImperativeHandle(ref, () => ({
     /** Uncovers the first field and its error message, which the keyboard or scrolling can hide. */
     revealFirstField() {
@@ -28,7 +31,6 @@ export default function ScrollScreen({ ref, header, footer, pageKey, isScrollEna
     <SafeScreen>
       {header}
       <KeyboardAwareScrollView
-        key={pageKey}
         ref={scrollViewRef}
         bottomOffset={footerHeight + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
@@ -36,7 +38,9 @@ export default function ScrollScreen({ ref, header, footer, pageKey, isScrollEna
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
       >
-        <View className="grow gap-3 px-4 pb-4 pt-2">{children}</View>
+        <View key={pageKey} className="grow gap-3 px-4 pb-4 pt-2">
+          {children}
+        </View>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>

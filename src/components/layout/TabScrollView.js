@@ -1,6 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
+import { useChangeEffect } from "@/hooks/useChangeEffect";
 import { useTabContentStyle } from "@/hooks/useTabContentStyle";
 
 /** Scrolls to the top when its tab is pressed again, and when `scrollResetKey` changes. */
@@ -9,9 +10,7 @@ export default function TabScrollView({ scrollResetKey, children }) {
   const contentStyle = useTabContentStyle();
 
   useScrollToTop(scrollViewRef);
-  useEffect(() => {
-    scrollViewRef.current.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey]);
+  useChangeEffect(scrollResetKey, () => scrollViewRef.current.scrollTo({ y: 0, animated: false }));
 
   return (
     <ScrollView ref={scrollViewRef} contentContainerStyle={contentStyle}>

@@ -1,5 +1,6 @@
 import { clsx } from "clsx";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "@/components/base/AppText";
 import Icon from "@/components/base/Icon";
@@ -8,7 +9,7 @@ import { useLayout } from "@/hooks/useLayout";
 import { useSheet } from "@/hooks/useSheet";
 import CrisisSheet from "./CrisisSheet";
 
-export default function HelpButton({ isOnHeader = false }) {
+function HelpButton({ isOnHeader = false }) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const [openSheet, sheetProps] = useSheet();
@@ -32,3 +33,5 @@ export default function HelpButton({ isOnHeader = false }) {
     </>
   );
 }
+
+export default memo(HelpButton);

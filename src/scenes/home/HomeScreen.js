@@ -28,6 +28,22 @@ function getDayPeriod(hour) {
   return hour < 18 ? "afternoon" : "evening";
 }
 
+function HomeContent({ week, latestEntries, newestDraft, tags, isJournalEmpty }) {
+  const today = useSelector(selectToday);
+  return (
+    <>
+      <Card>
+        <CheckinPicker date={today} day={week.daysByDate[today]} />
+        <Divider />
+        <WeekStrip {...week} />
+      </Card>
+      <WritingActions />
+      <ContinueCards newestDraft={newestDraft} />
+      <LatestEntries entries={latestEntries} tags={tags} isJournalEmpty={isJournalEmpty} />
+    </>
+  );
+}
+
 export default function HomeScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -56,18 +72,7 @@ export default function HomeScreen() {
     <TabScreen title={t(`home.greeting.${getDayPeriod(hour)}`)} subtitle={formatDay(today)} subtitleAction={hasPin && lockButton}>
       <TabScrollView>
         <QueryResult queries={[weekQuery, recentQuery, boundsQuery, tagsQuery]}>
-          {(week, { latestEntries, newestDraft }, dateBounds, tags) => (
-            <>
-              <Card>
-                <CheckinPicker date={today} day={week.daysByDate[today]} />
-                <Divider />
-                <WeekStrip {...week} />
-              </Card>
-              <WritingActions />
-              <ContinueCards newestDraft={newestDraft} />
-              <LatestEntries entries={latestEntries} tags={tags} isJournalEmpty={dateBounds === null} />
-            </>
-          )}
+          {(week, recentEntries, dateBounds, tags) => <HomeContent week={week} {...recentEntries} tags={tags} isJournalEmpty={dateBounds === null} />}
         </QueryResult>
       </TabScrollView>
     </TabScreen>

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import CheckinIllustration from "@assets/illustrations/CheckinIllustration";
@@ -9,7 +10,7 @@ import EntryCard from "@/components/entries/EntryCard";
 import EmptyState from "@/components/layout/EmptyState";
 import { ROUTES } from "@/navigation/routes";
 
-export default function LatestEntries({ entries, tags, isJournalEmpty }) {
+function LatestEntries({ entries, tags, isJournalEmpty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -21,7 +22,7 @@ export default function LatestEntries({ entries, tags, isJournalEmpty }) {
     <>
       <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
         <Heading className="shrink">{t("home.latestEntries")}</Heading>
-        <Button variant="text" label={t("home.seeAll")} onPress={() => navigation.navigate(ROUTES.journal)} />
+        <Button variant="text" label={t("home.seeAll")} onPress={() => navigation.navigate(ROUTES.journal, { filterResetKey: Date.now() })} />
       </View>
       {entries.map((entry) => (
         <EntryCard key={entry.id} entry={entry} tags={tags} isDateShown />
@@ -29,3 +30,5 @@ export default function LatestEntries({ entries, tags, isJournalEmpty }) {
     </>
   );
 }
+
+export default memo(LatestEntries);

@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import { memo } from "react";
 import { View } from "react-native";
 import MoodFace from "@assets/MoodFace";
 import DayButton from "@/components/mood/DayButton";
@@ -6,7 +7,7 @@ import { getMoodBackgroundClass } from "@/components/mood/moodClasses";
 import WeekdayLabel from "@/components/mood/WeekdayLabel";
 import { getWeekday, listDates } from "@/utils/date";
 
-export default function WeekStrip({ range, daysByDate }) {
+function WeekStrip({ range, daysByDate }) {
   return (
     <View className="-mx-1 flex-row">
       {listDates(range).map((date) => {
@@ -24,3 +25,5 @@ export default function WeekStrip({ range, daysByDate }) {
     </View>
   );
 }
+
+export default memo(WeekStrip);

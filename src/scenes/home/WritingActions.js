@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import Sprout from "lucide-react-native/icons/sprout";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "@/components/base/AppText";
@@ -32,7 +33,7 @@ function ActionCard({ icon, label, isPrimary = false, onPress }) {
   );
 }
 
-export default function WritingActions() {
+function WritingActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCompact } = useLayout();
@@ -43,3 +44,5 @@ export default function WritingActions() {
     </View>
   );
 }
+
+export default memo(WritingActions);

@@ -1,7 +1,9 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { memo, useEffect, useMemo, useRef } from "react";
+import { memo, useRef } from "react";
 import { FlatList } from "react-native";
 import QueryResult from "@/components/layout/QueryResult";
+import { useChangeEffect } from "@/hooks/useChangeEffect";
+import { useDeferredQuery } from "@/hooks/useDeferredQuery";
 import { useTabContentStyle } from "@/hooks/useTabContentStyle";
 import { useTagsQuery } from "@/hooks/useTagsQuery";
 import { useListEntriesInfiniteQuery } from "@/store/entriesApi";
@@ -18,21 +20,19 @@ function EntryList({ filter, onChangeSelection, onClearFilter }) {
   const listRef = useRef(null);
   const contentStyle = useTabContentStyle(NEW_NOTE_BUTTON_CLEARANCE);
   const isQueryTooLong = countCodePoints(filter.query) > MAX_QUERY_LENGTH;
-  const entriesQuery = useListEntriesInfiniteQuery(filter, { skip: isQueryTooLong });
+  const entriesQuery = useDeferredQuery(useListEntriesInfiniteQuery(filter, { skip: isQueryTooLong }));
   const tagsQuery = useTagsQuery();
   const pages = entriesQuery.data?.pages;
   const tags = tagsQuery.data;
 
   // The previous filter's entries stay on screen while the next ones load, but not after that load fails.
-  const loadedFilter = pages?.[0].filter;
+  const loadedFilter = pages?.[0].filter ?? filter;
   const hasFirstPageFailed = entriesQuery.isError && entriesQuery.currentData === undefined;
   const isListShown = pages !== undefined && tags !== undefined && !hasFirstPageFailed && !isQueryTooLong;
-  const entries = useMemo(() => (isListShown ? pages.flatMap((page) => page.entries) : []), [isListShown, pages]);
+  const entries = isListShown ? pages.flatMap((page) => page.entries) : [];
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  useChangeEffect(filter, () => listRef.current.scrollToOffset({ offset: 0, animated: false }));
 
   function handleEndReached() {
     if (entriesQuery.hasNextPage && !entriesQuery.isFetching && !entriesQuery.isError) entriesQuery.fetchNextPage();
@@ -61,6 +61,7 @@ function EntryList({ filter, onChangeSelection, onClearFilter }) {
       ListFooterComponent={footer}
       onEndReached={handleEndReached}
       initialNumToRender={4}
+      maxToRenderPerBatch={5}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

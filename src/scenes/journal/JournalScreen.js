@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDebounce } from "use-debounce";
 import TabScreen from "@/components/layout/TabScreen";
+import { useChangeEffect } from "@/hooks/useChangeEffect";
 import { useTagsQuery } from "@/hooks/useTagsQuery";
 import EntryList from "./EntryList";
 import NewNoteButton from "./NewNoteButton";
@@ -12,7 +13,7 @@ const SEARCH_DELAY_MS = 100;
 
 const EMPTY_SELECTION = { kind: null, tagId: null };
 
-export default function JournalScreen() {
+export default function JournalScreen({ route }) {
   const { t } = useTranslation();
   const { data: tags = [] } = useTagsQuery();
   const [searchText, setSearchText] = useState("");
@@ -28,6 +29,7 @@ export default function JournalScreen() {
     setSearchText("");
     setSelection(EMPTY_SELECTION);
   }, []);
+  useChangeEffect(route.params?.filterResetKey, clearFilter);
 
   return (
     <TabScreen title={t("tabs.journal")} headerContent={<SearchField value={searchText} onChangeText={setSearchText} />}>

@@ -14,6 +14,7 @@ import QueryResult from "@/components/layout/QueryResult";
 import SlideIn from "@/components/layout/SlideIn";
 import Sheet from "@/components/sheets/Sheet";
 import { announceMessage } from "@/hooks/useAnnouncement";
+import { useDeferredQuery } from "@/hooks/useDeferredQuery";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLastDate } from "@/hooks/useLastDate";
 import { useSheet } from "@/hooks/useSheet";
@@ -29,7 +30,7 @@ export default function CalendarCard({ month, currentMonth, onChangeMonth }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const lastMonth = getMonth(useLastDate());
-  const monthQuery = useGetDaysQuery(getMonthRange(month));
+  const monthQuery = useDeferredQuery(useGetDaysQuery(getMonthRange(month)));
   const [openPicker, pickerSheetProps] = useSheet();
   const [slideDirection, setSlideDirection] = useState(0);
   const title = formatDate(month, "monthAndYear");
@@ -72,7 +73,7 @@ export default function CalendarCard({ month, currentMonth, onChangeMonth }) {
         <View collapsable={false}>
           <QueryResult queries={[monthQuery]}>
             {({ range, daysByDate }) => (
-              <SlideIn key={range.startDate} direction={slideDirection}>
+              <SlideIn pageKey={range.startDate} direction={slideDirection}>
                 <MonthGrid month={getMonth(range.startDate)} daysByDate={daysByDate} />
               </SlideIn>
             )}

@@ -11,7 +11,7 @@ import { getMonth } from "@/utils/date";
 import CalendarCard from "./CalendarCard";
 import TrendCard from "./TrendCard";
 
-/** The optional `month` parameter selects the calendar's month. Without it the calendar follows today. */
+/** The optional `month` parameter selects the calendar's month. Without it the calendar follows today. A new `scrollResetKey` scrolls to it. */
 export default function MoodScreen({ route, navigation }) {
   const { t } = useTranslation();
   const currentMonth = getMonth(useSelector(selectToday));
@@ -19,7 +19,7 @@ export default function MoodScreen({ route, navigation }) {
 
   return (
     <TabScreen title={t("tabs.mood")}>
-      <TabScrollView scrollResetKey={route.params}>
+      <TabScrollView scrollResetKey={route.params?.scrollResetKey}>
         <CalendarCard month={route.params?.month ?? currentMonth} currentMonth={currentMonth} onChangeMonth={setMonth} />
         <TrendCard />
         <ListCard>

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
@@ -10,6 +9,7 @@ import Heading from "@/components/base/Heading";
 import EmptyState from "@/components/layout/EmptyState";
 import QueryResult from "@/components/layout/QueryResult";
 import { computeTrend, TREND_DAY_COUNT } from "@/entities/mood";
+import { useDeferredQuery } from "@/hooks/useDeferredQuery";
 import { useFormatters } from "@/hooks/useFormatters";
 import { ROUTES } from "@/navigation/routes";
 import { selectToday } from "@/store/clockSlice";
@@ -49,9 +49,9 @@ function Trend({ range, daysByDate }) {
   );
 }
 
-function TrendCard() {
+export default function TrendCard() {
   const today = useSelector(selectToday);
-  const trendQuery = useGetDaysQuery(getTrailingRange(today, TREND_DAY_COUNT));
+  const trendQuery = useDeferredQuery(useGetDaysQuery(getTrailingRange(today, TREND_DAY_COUNT)));
   return (
     <Card>
       <QueryResult queries={[trendQuery]} isInline>
@@ -60,5 +60,3 @@ function TrendCard() {
     </Card>
   );
 }
-
-export default memo(TrendCard);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
@@ -51,7 +51,7 @@ function MoodLine({ dailyMoods, width }) {
 }
 
 /** A screen reader gets one summary in place of the chart. */
-export default function TrendChart({ range, daysByDate, average }) {
+function TrendChart({ range, daysByDate, average }) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const [plotWidth, setPlotWidth] = useState(0);
@@ -90,3 +90,5 @@ export default function TrendChart({ range, daysByDate, average }) {
     </View>
   );
 }
+
+export default memo(TrendChart);

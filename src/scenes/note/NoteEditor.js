@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
@@ -18,7 +18,6 @@ import DiscardSheet from "@/components/sheets/DiscardSheet";
 import HelpButton from "@/components/wellbeing/HelpButton";
 import { getFieldErrors } from "@/entities/fields";
 import { BLANK_NOTE_VALUES, getNoteValues, noteInputSchema } from "@/entities/note";
-import { announceMessage } from "@/hooks/useAnnouncement";
 import { useEditor } from "@/hooks/useEditor";
 import { useFormatters } from "@/hooks/useFormatters";
 import { selectToday } from "@/store/clockSlice";
@@ -45,12 +44,10 @@ export default function NoteEditor({ id, note }) {
     setIsSubmitted(true);
     if (errors.body === "required") screenRef.current.revealFirstField();
     if (Object.keys(errors).length > 0) return;
-    if (await commitAndLeave(() => saveNote({ id, values, locale: i18n.language }), CommonActions.goBack())) announceMessage(t("common.saved"));
+    await commitAndLeave(() => saveNote({ id, values, locale: i18n.language }), t("common.saved"));
   }
 
-  async function handleDelete() {
-    if (await commitAndLeave(() => deleteEntry({ kind: "note", id }), CommonActions.goBack())) announceMessage(t("common.deleted"));
-  }
+  const handleDelete = () => commitAndLeave(() => deleteEntry({ kind: "note", id }), t("common.deleted"));
 
   const footer = (
     <>

@@ -41,7 +41,7 @@ export default function YearMonth({ month, daysByDate, lastDate }) {
     <Touchable
       label={label}
       disabled={month > getMonth(lastDate)}
-      onPress={() => navigation.popTo(ROUTES.tabs, { screen: ROUTES.mood, params: { month } })}
+      onPress={() => navigation.popTo(ROUTES.tabs, { screen: ROUTES.mood, params: { month, scrollResetKey: Date.now() } })}
       className="w-1/3 gap-1 px-1.5 pb-2"
     >
       <AppText variant="caption" font="semibold" color="text-muted">

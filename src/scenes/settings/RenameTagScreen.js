@@ -1,3 +1,4 @@
+import { CommonActions } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "@/components/base/AppText";
@@ -6,9 +7,10 @@ import TextField from "@/components/base/TextField";
 import WriteError from "@/components/base/WriteError";
 import ScrollScreen from "@/components/layout/ScrollScreen";
 import TopBar from "@/components/layout/TopBar";
+import DiscardSheet from "@/components/sheets/DiscardSheet";
 import { getTagNameError } from "@/entities/tag";
 import { announceMessage } from "@/hooks/useAnnouncement";
-import { ROUTES } from "@/navigation/routes";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useRenameTagMutation } from "@/store/tagsApi";
 
 export default function RenameTagScreen({ route, navigation }) {
@@ -16,6 +18,7 @@ export default function RenameTagScreen({ route, navigation }) {
   const [renameTag, { isError }] = useRenameTagMutation();
   const [name, setName] = useState(route.params.name);
   const [errorMessage, setErrorMessage] = useState(null);
+  const { discardPrompt, leaveScreen, isLeaving } = useLeaveGuard(name !== route.params.name);
 
   function handleChangeText(text) {
     setName(text);
@@ -23,6 +26,7 @@ export default function RenameTagScreen({ route, navigation }) {
   }
 
   async function handleSave() {
+    if (isLeaving) return;
     const nameError = getTagNameError(name);
     if (nameError) {
       setErrorMessage(t(`tags.errors.${nameError}`));
@@ -35,7 +39,7 @@ export default function RenameTagScreen({ route, navigation }) {
       return;
     }
     announceMessage(t("common.saved"));
-    navigation.popTo(ROUTES.tags);
+    leaveScreen(CommonActions.goBack());
   }
 
   const footer = (
@@ -61,6 +65,7 @@ export default function RenameTagScreen({ route, navigation }) {
       <AppText variant="detail" color="text-muted" className="px-1">
         {t("tags.renameHint")}
       </AppText>
+      <DiscardSheet {...discardPrompt} />
     </ScrollScreen>
   );
 }

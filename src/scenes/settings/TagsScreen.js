@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyTagsIllustration from "@assets/illustrations/EmptyTagsIllustration";
 import ListCard from "@/components/base/ListCard";
@@ -7,7 +6,6 @@ import EmptyState from "@/components/layout/EmptyState";
 import QueryResult from "@/components/layout/QueryResult";
 import ScrollScreen from "@/components/layout/ScrollScreen";
 import TopBar from "@/components/layout/TopBar";
-import ConfirmSheet from "@/components/sheets/ConfirmSheet";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTagsQuery } from "@/hooks/useTagsQuery";
 import { ROUTES } from "@/navigation/routes";
@@ -19,7 +17,6 @@ export default function TagsScreen({ navigation }) {
   const tagsQuery = useTagsQuery();
   const countsQuery = useCountEntriesByTagQuery();
   const [deleteTag, { isError, isSuccess }] = useDeleteTagMutation();
-  const [tagToDelete, setTagToDelete] = useState(null);
   useAnnouncement(isSuccess && t("common.deleted"));
 
   function renderTags(tags, entryCountsByTagId) {
@@ -35,7 +32,7 @@ export default function TagsScreen({ navigation }) {
             name={tag.name}
             entryCount={entryCountsByTagId[tag.id] ?? 0}
             onRename={() => navigation.navigate(ROUTES.renameTag, { id: tag.id, name: tag.name })}
-            onDelete={() => setTagToDelete(tag)}
+            onDelete={() => deleteTag(tag.id)}
           />
         ))}
       </ListCard>
@@ -45,13 +42,6 @@ export default function TagsScreen({ navigation }) {
   return (
     <ScrollScreen header={<TopBar title={t("tags.manage")} onBack={navigation.goBack} />} footer={isError && <WriteError />}>
       <QueryResult queries={[tagsQuery, countsQuery]}>{renderTags}</QueryResult>
-      <ConfirmSheet
-        isOpen={tagToDelete !== null}
-        title={t("tags.deleteTitle")}
-        message={t("tags.deleteMessage", { name: tagToDelete?.name })}
-        onConfirm={() => deleteTag(tagToDelete.id)}
-        onClose={() => setTagToDelete(null)}
-      />
     </ScrollScreen>
   );
 }

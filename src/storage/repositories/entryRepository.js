@@ -4,6 +4,7 @@ import { buildEntrySelect, ENTRY_TABLES } from "../entryTables";
 import { deleteEditRow } from "./editRepository";
 
 export const PAGE_SIZE = 30;
+const LATEST_ENTRY_COUNT = 3;
 
 /** Reads and deletes notes and thought records together. */
 export function createEntryRepository({ database, parseRows }) {
@@ -35,6 +36,21 @@ export function createEntryRepository({ database, parseRows }) {
     });
   }
 
+  async function selectLastEditedDraft(connection) {
+    const keys = await connection.selectRows("SELECT 'record' AS kind, id FROM thought_records WHERE status = 'draft' ORDER BY updatedAt DESC");
+    for (const key of keys) {
+      const [validDraft] = await selectEntries(connection, [key]);
+      if (validDraft) return validDraft;
+    }
+    return null;
+  }
+
+  /** Returns what Home shows: the latest saved entries, and the draft that was edited last. */
+  async function getRecentEntries() {
+    const { entries } = await listEntries({ status: "complete" }, { pageSize: LATEST_ENTRY_COUNT });
+    return { latestEntries: entries, newestDraft: await database.read(selectLastEditedDraft) };
+  }
+
   async function getEntry({ kind, id }) {
     const [entry] = await database.read((connection) => selectEntries(connection, [{ kind, id }]));
     return entry ?? null;
@@ -47,5 +63,5 @@ export function createEntryRepository({ database, parseRows }) {
     });
   }
 
-  return { listEntries, getEntry, deleteEntry };
+  return { listEntries, getRecentEntries, getEntry, deleteEntry };
 }

@@ -11,11 +11,26 @@ beforeEach(async () => {
   storage = await createOnboardedStorage();
 });
 
-test("groups entries under day headings, with the year for an earlier one", async () => {
-  for (const date of ["2026-12-31", "2027-01-26", "2027-01-27", TODAY, TODAY]) await addNote(storage, { date });
+test("groups entries under day headings", async () => {
+  for (const date of ["2027-01-26", "2027-01-27", TODAY, TODAY]) await addNote(storage, { date });
   await renderJournal(storage);
   const headings = within(screen.getByTestId("entry-list")).getAllByRole("heading");
-  expect(headings.map((heading) => heading.props.children)).toEqual(["Today", "Yesterday", "Tuesday, January 26", "Thursday, December 31, 2026"]);
+  expect(headings.map((heading) => heading.props.children)).toEqual(["Today", "Yesterday", "Tuesday, January 26"]);
+});
+
+test("names the year of a day in an earlier year", async () => {
+  await addNote(storage, { date: "2026-12-31" });
+  await renderJournal(storage);
+  expect(screen.getByRole("heading", { name: "Thursday, December 31, 2026" })).toBeOnTheScreen();
+});
+
+test("clears an earlier filter when it is opened from See all", async () => {
+  await addNote(storage, { body: "A note" });
+  await renderJournal(storage);
+  await pressRadio("Records");
+  await openTab("Home");
+  await pressButton("See all");
+  expect(listLoadedTitles()).toEqual(["A note"]);
 });
 
 test("lists a first note that was started from the empty state", async () => {

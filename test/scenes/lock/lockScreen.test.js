@@ -27,9 +27,13 @@ describe("the keypad", () => {
     expect(screen.getByLabelText("6 digits entered")).toBeOnTheScreen();
   });
 
-  test("counts only a confirmed entry as a try", async () => {
+  test("does not count an unconfirmed entry as a try", async () => {
     for (const digit of "999999") await pressButton(digit);
     expect(await getStoredFailureCount()).toBe(0);
+  });
+
+  test("counts a double tap on Confirm as one try", async () => {
+    for (const digit of "9999") await pressButton(digit);
     await doubleTapButton("Confirm", 0);
     expect(await getStoredFailureCount()).toBe(1);
   });

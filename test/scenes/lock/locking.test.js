@@ -3,8 +3,8 @@ import { Keyboard } from "react-native";
 import { waitForTimeout } from "@/utils/timers";
 import { createOnboardedStorage, renderApp } from "../../helpers/app";
 import { backgroundApp, setAppState } from "../../helpers/appState";
-import { addNote } from "../../helpers/entries";
-import { enterPin, pressButton, typeText } from "../../helpers/interactions";
+import { addDraft, addNote } from "../../helpers/entries";
+import { enterPin, openTab, pressButton, typeText } from "../../helpers/interactions";
 import { advanceTime } from "../../helpers/timers";
 
 const isLocked = () => screen.queryByText("Enter your PIN", { includeHiddenElements: true }) !== null;
@@ -88,6 +88,18 @@ test("does not offer a note whose Save was running when the app locked", async (
   await enterPin("1234");
   expect(screen.getByRole("button", { name: /^Saved just in time/ })).toBeOnTheScreen();
   expect(screen.queryByText("Continue your note")).toBeNull();
+});
+
+test("offers the draft that was being written, although a later one exists", async () => {
+  const storage = await renderUnlockedApp();
+  await addDraft(storage, { date: "2027-01-20", situation: "Older draft" });
+  await addDraft(storage, { date: "2027-01-21", situation: "Later draft" });
+  await openTab("Journal");
+  await pressButton(/^Older draft/);
+  await typeText("What happened?", "Older draft, and then");
+  await backgroundApp(61_000);
+  await enterPin("1234");
+  expect(screen.getByRole("button", { name: /^Continue/ })).toHaveAccessibleName("Continue at step 1, Older draft, and then");
 });
 
 describe("without a PIN", () => {

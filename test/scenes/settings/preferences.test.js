@@ -37,6 +37,14 @@ test("keeps the chosen language after a restart", async () => {
   expect(screen.getByText("Donnerstag, 28. Januar")).toBeOnTheScreen();
 });
 
+test("keeps a new lock delay after a restart", async () => {
+  await pressButton("Lock delay, 1 minute");
+  await pressRadio("Immediately");
+  await restartApp(storage);
+  await openTab("Settings");
+  expect(screen.getByRole("button", { name: "Lock delay, Immediately" })).toBeOnTheScreen();
+});
+
 test("keeps the earlier value when a setting cannot be written", async () => {
   storage.driver.failWrites();
   await pressButton("Lock delay, 1 minute");
@@ -50,8 +58,12 @@ test("opens the crisis text", async () => {
   expect(screen.getByText(/call your local emergency services/)).toBeOnTheScreen();
 });
 
-test("shows the disclaimer and the version in About", async () => {
+test("shows the disclaimer in About", async () => {
   await pressButton("About Tarn");
   expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
+});
+
+test("shows the version in About", async () => {
+  await pressButton("About Tarn");
   expect(screen.getByText(`Version ${appConfig.expo.version}`)).toBeOnTheScreen();
 });

@@ -47,11 +47,26 @@ test.each([
   expect(screen.getByRole("alert")).toHaveTextContent(message);
 });
 
-test("keeps the entries of a deleted tag, and lifts the Journal's filter for it", async () => {
-  await pressButton("Delete “work”");
-  await pressButton("Delete");
+describe("after a tag is deleted", () => {
+  beforeEach(async () => {
+    await pressButton("Delete “work”");
+    await pressButton("Delete");
+    await pressButton("Back");
+    await openTab("Journal");
+  });
+
+  test("the Journal that was filtered by it lists its entries", () => {
+    expect(listLoadedTitles()).toEqual(["Tagged record", "Tagged note"]);
+  });
+
+  test("no chip or card shows it", () => {
+    expect(screen.queryByText("work")).toBeNull();
+  });
+});
+
+test("asks before leaving a name that was not saved", async () => {
+  await pressButton("Rename “work”");
+  await typeText("Tag name", "office");
   await pressButton("Back");
-  await openTab("Journal");
-  expect(listLoadedTitles()).toEqual(["Tagged record", "Tagged note"]);
-  expect(screen.queryByText("work")).toBeNull();
+  expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { waitForTimeout } from "@/utils/timers";
 import { createOnboardedStorage, renderApp, restartApp } from "../../helpers/app";
 import { addRecord, addTags } from "../../helpers/entries";
 import { pressButton, pressCheckbox, typeText } from "../../helpers/interactions";
+import { advanceTime } from "../../helpers/timers";
 
 let storage;
 
@@ -66,6 +68,15 @@ describe("tags", () => {
     expect(screen.queryByText("Mind reading")).toBeNull();
   });
 
+  test("keep a pick when Done is pressed before its write ends", async () => {
+    await pressButton("Add tags");
+    storage.driver.setInterceptor((sql) => sql === "COMMIT" && waitForTimeout(1000));
+    await pressCheckbox("work");
+    await pressButton("Done");
+    await advanceTime(3000);
+    expect(await storage.runRawSql("SELECT tagId FROM record_tags")).toHaveLength(1);
+  });
+
   test("include a name that was typed but not added on Done", async () => {
     await pressButton("Add tags");
     await pressButton("New tag");
@@ -89,6 +100,13 @@ describe("with unsaved changes", () => {
   test("asks before closing", async () => {
     await pressButton("Close");
     expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+  });
+
+  test("starts from the saved text after Discard", async () => {
+    await pressButton("Close");
+    await pressButton("Discard");
+    await pressButton("Edit");
+    expect(screen.getByLabelText("What happened?")).toHaveDisplayValue("Saved situation");
   });
 
   test("saves them from Home's offer after a restart", async () => {

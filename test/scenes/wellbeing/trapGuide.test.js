@@ -37,6 +37,19 @@ test("lists the balanced thoughts of only the completed records with the trap", 
   expect(screen.getByText(/^Own:/)).toHaveTextContent("Own: matching");
 });
 
+test("loads earlier balanced thoughts on Show more", async () => {
+  for (let count = 0; count < 7; count += 1) await addRecord(storage, { traps: ["labeling"], balancedThought: "Own thought" });
+  await openTrapFromSettings(/^Labeling/);
+  await pressButton("Show more");
+  expect(screen.getAllByText("Own thought")).toHaveLength(7);
+});
+
+test("leads from one trap to the next", async () => {
+  await openTrapFromSettings(/^Labeling/);
+  await pressButton(/^Personalization/);
+  expect(screen.getByRole("heading", { name: "Personalization" })).toBeOnTheScreen();
+});
+
 test("opens from Record detail", async () => {
   await addRecord(storage, { situation: "A record", traps: ["mind_reading"] });
   await renderApp(storage);

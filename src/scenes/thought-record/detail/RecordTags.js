@@ -8,32 +8,37 @@ import CardTitle from "@/components/base/CardTitle";
 import WriteError from "@/components/base/WriteError";
 import TagPicker from "@/components/entries/TagPicker";
 import QueryResult from "@/components/layout/QueryResult";
+import DiscardSheet from "@/components/sheets/DiscardSheet";
 import { getTagNameError, listTagNames } from "@/entities/tag";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useTagsQuery } from "@/hooks/useTagsQuery";
 import { useSaveRecordTagsMutation } from "@/store/entriesApi";
 
-/** Each change of a record's tags is saved at once, so leaving the screen loses none. */
+/** A picked tag is saved at once, and a typed name on Done. */
 export default function RecordTags({ record }) {
   const { t, i18n } = useTranslation();
   const tagsQuery = useTagsQuery();
   const [saveRecordTags, { isError }] = useSaveRecordTagsMutation();
-  const [isEditing, setIsEditing] = useState(false);
-  const [newTagName, setNewTagName] = useState("");
+  // While the picker is open it has its own selection, because `record` lags behind a tap by a write and a refetch.
+  const [selection, setSelection] = useState(null);
+  const { discardPrompt } = useLeaveGuard(Boolean(selection?.newTagName));
+  const isEditing = selection !== null;
   const hasTags = record.tagIds.length > 0;
 
   const saveSelection = (values) => saveRecordTags({ id: record.id, values, locale: i18n.language });
+  const updateSelection = (changes) => setSelection((previous) => previous && { ...previous, ...changes });
 
-  function handleChange(changes) {
-    if ("newTagName" in changes) setNewTagName(changes.newTagName);
-    if ("tagIds" in changes) saveSelection({ tagIds: changes.tagIds, newTagName: "" });
+  async function handleChange(changes) {
+    updateSelection(changes);
+    if (!changes.tagIds) return;
+    const { error } = await saveSelection({ tagIds: changes.tagIds, newTagName: "" });
+    if (error) updateSelection({ tagIds: record.tagIds });
   }
 
   async function handleDone() {
-    if (getTagNameError(newTagName) === "tooLong") return;
-    const { error } = await saveSelection({ tagIds: record.tagIds, newTagName });
-    if (error) return;
-    setNewTagName("");
-    setIsEditing(false);
+    if (getTagNameError(selection.newTagName) === "tooLong") return;
+    const { error } = await saveSelection(selection);
+    if (!error) setSelection(null);
   }
 
   return (
@@ -45,16 +50,21 @@ export default function RecordTags({ record }) {
         {isEditing ? (
           <Button variant="text" label={t("common.done")} onPress={handleDone} />
         ) : (
-          <Button variant="text" label={hasTags ? t("tags.edit") : t("tags.addToRecord")} onPress={() => setIsEditing(true)} />
+          <Button
+            variant="text"
+            label={hasTags ? t("tags.edit") : t("tags.addToRecord")}
+            onPress={() => setSelection({ tagIds: record.tagIds, newTagName: "" })}
+          />
         )}
       </View>
-      {isEditing && <TagPicker tagIds={record.tagIds} newTagName={newTagName} onChange={handleChange} />}
+      {isEditing && <TagPicker {...selection} onChange={handleChange} />}
       {!isEditing && hasTags && (
         <QueryResult queries={[tagsQuery]} isInline>
           {(tags) => <BadgeList labels={listTagNames(tags, record.tagIds)} />}
         </QueryResult>
       )}
       {isError && <WriteError />}
+      <DiscardSheet {...discardPrompt} />
     </Card>
   );
 }

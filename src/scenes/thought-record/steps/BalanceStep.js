@@ -11,7 +11,7 @@ import StepLayout from "../wizard/StepLayout";
 
 const EVIDENCE_FIELDS = ["evidenceFor", "evidenceAgainst"];
 
-export default function BalanceStep({ values, errors, onChange, onSlidingChange }) {
+export default function BalanceStep({ values, errors, onChange, onDraggingChange }) {
   const { t } = useTranslation();
   const ratings = (
     <View className="gap-3">
@@ -19,7 +19,7 @@ export default function BalanceStep({ values, errors, onChange, onSlidingChange 
         label={t("wizard.balance.belief")}
         value={getBeliefAfter(values)}
         onChange={(beliefAfter) => onChange({ beliefAfter })}
-        onSlidingChange={onSlidingChange}
+        onDraggingChange={onDraggingChange}
       />
       <MoodCard title={t("wizard.balance.mood")} selectedMood={values.moodAfter} onSelect={(moodAfter) => onChange({ moodAfter })} />
     </View>

@@ -5,7 +5,7 @@ import RatingSlider from "../wizard/RatingSlider";
 import StepExample from "../wizard/StepExample";
 import StepLayout from "../wizard/StepLayout";
 
-export default function FeelingStep({ values, onChange, onSlidingChange }) {
+export default function FeelingStep({ values, onChange, onDraggingChange }) {
   const { t } = useTranslation();
   return (
     <StepLayout stepName="feeling">
@@ -17,7 +17,7 @@ export default function FeelingStep({ values, onChange, onSlidingChange }) {
           maximumLabel={t("wizard.feeling.intensityMaximum")}
           value={values.emotionIntensityBefore}
           onChange={(emotionIntensityBefore) => onChange({ emotionIntensityBefore })}
-          onSlidingChange={onSlidingChange}
+          onDraggingChange={onDraggingChange}
         />
         <StepExample stepName="feeling" />
       </View>

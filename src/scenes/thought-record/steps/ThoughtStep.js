@@ -3,14 +3,14 @@ import BeliefSlider from "../wizard/BeliefSlider";
 import StepField from "../wizard/StepField";
 import StepLayout from "../wizard/StepLayout";
 
-export default function ThoughtStep({ values, errors, onChange, onSlidingChange }) {
+export default function ThoughtStep({ values, errors, onChange, onDraggingChange }) {
   const { t } = useTranslation();
   const beliefSlider = (
     <BeliefSlider
       label={t("wizard.thought.belief")}
       value={values.beliefBefore}
       onChange={(beliefBefore) => onChange({ beliefBefore })}
-      onSlidingChange={onSlidingChange}
+      onDraggingChange={onDraggingChange}
     />
   );
 

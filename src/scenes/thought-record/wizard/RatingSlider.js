@@ -6,7 +6,7 @@ import { ratingInputSchema } from "@/entities/fields";
 import SliderTrack, { RATING_STEP } from "./SliderTrack";
 
 /** A rating of 0-100. The library's slider has no accessibility support, so the card is the adjustable element. */
-export default function RatingSlider({ label, minimumLabel, maximumLabel, value, onChange, onSlidingChange }) {
+export default function RatingSlider({ label, minimumLabel, maximumLabel, value, onChange, onDraggingChange }) {
   const { t } = useTranslation();
   const setRating = (rating) => onChange(ratingInputSchema.parse(rating));
 
@@ -33,7 +33,7 @@ export default function RatingSlider({ label, minimumLabel, maximumLabel, value,
             {value}
           </AppText>
         </View>
-        <SliderTrack value={value} onChange={setRating} onSlidingChange={onSlidingChange} />
+        <SliderTrack value={value} onChange={setRating} onDraggingChange={onDraggingChange} />
         <View className="flex-row justify-between gap-4">
           <AppText variant="caption" color="text-muted" className="shrink">
             {minimumLabel}

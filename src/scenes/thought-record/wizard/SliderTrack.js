@@ -15,7 +15,7 @@ const renderThumb = () => (
   </View>
 );
 
-export default function SliderTrack({ value, onChange, onSlidingChange }) {
+export default function SliderTrack({ value, onChange, onDraggingChange }) {
   const colors = useThemeColors();
   const [width, setWidth] = useState(0);
 
@@ -37,8 +37,8 @@ export default function SliderTrack({ value, onChange, onSlidingChange }) {
           step={RATING_STEP}
           value={value}
           onValueChange={([rating]) => onChange(rating)}
-          onSlidingStart={() => onSlidingChange(true)}
-          onSlidingComplete={() => onSlidingChange(false)}
+          onSlidingStart={() => onDraggingChange(true)}
+          onSlidingComplete={() => onDraggingChange(false)}
           trackClickable={false}
           renderThumbComponent={renderThumb}
           thumbTouchSize={THUMB_SIZE}

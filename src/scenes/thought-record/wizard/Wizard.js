@@ -23,7 +23,7 @@ const STEP_COMPONENTS = [SituationStep, FeelingStep, ThoughtStep, TrapsStep, Evi
 export default function Wizard({ id, record, initialStep }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const [isSliding, setIsSliding] = useState(false);
+  const [isSliderDragging, setIsSliderDragging] = useState(false);
   const screenRef = useRef(null);
   const wizard = useWizard({ id, record, initialStep, onMissingText: () => screenRef.current.revealFirstField() });
   const { currentStep } = wizard.values;
@@ -36,10 +36,10 @@ export default function Wizard({ id, record, initialStep }) {
       header={<WizardHeader step={currentStep} isDraft={wizard.isDraft} isStored={wizard.isStored} />}
       footer={<WizardFooter wizard={wizard} />}
       pageKey={currentStep}
-      isScrollEnabled={!isSliding}
+      isScrollEnabled={!isSliderDragging}
     >
       <SlideIn direction={wizard.slideDirection}>
-        <Step values={wizard.values} errors={wizard.errors} onChange={wizard.updateValues} onSlidingChange={setIsSliding} />
+        <Step values={wizard.values} errors={wizard.errors} onChange={wizard.updateValues} onDraggingChange={setIsSliderDragging} />
       </SlideIn>
       {record?.status === "draft" && (
         <View className="grow justify-end">

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { SLIDE_DURATION_MS } from "@/components/layout/SlideIn";
 import { BLANK_RECORD_VALUES, getRecordValues, getStepErrors, listInvalidSteps, RECORD_TEXT_FIELDS } from "@/entities/thoughtRecord";
-import { announceMessage } from "@/hooks/useAnnouncement";
 import { useEditor } from "@/hooks/useEditor";
 import { useServices } from "@/hooks/useServices";
 import { ROUTES } from "@/navigation/routes";
@@ -65,15 +64,11 @@ export function useWizard({ id, record, initialStep, onMissingText }) {
       return;
     }
     const exitAction = isDraft ? StackActions.replace(ROUTES.summary, { id }) : CommonActions.goBack();
-    if (await commitAndLeave(() => saveRecord({ id, values }), exitAction)) {
-      haptics.playLightImpact();
-      announceMessage(t("common.saved"));
-    }
+    const isSaved = await commitAndLeave(() => saveRecord({ id, values }), t("common.saved"), exitAction);
+    if (isSaved) haptics.playLightImpact();
   }
 
-  async function deleteDraft() {
-    if (await commitAndLeave(() => deleteEntry({ kind: "record", id }), CommonActions.goBack())) announceMessage(t("common.deleted"));
-  }
+  const deleteDraft = () => commitAndLeave(() => deleteEntry({ kind: "record", id }), t("common.deleted"));
 
   const errors = isSubmitted ? getStepErrors(values, currentStep) : {};
   return { ...editor, isDraft, errors, slideDirection, openPreviousStep, openNextStep, submitRecord, deleteDraft };
