@@ -24,7 +24,9 @@
       #root :is(input, textarea) {
         outline: none;
       }
-      #root ::placeholder {
+      /* Tailwind's browser reset would override placeholderTextColor. */
+      #root ::placeholder,
+      #root :placeholder-shown {
         color: var(--placeholderTextColor);
       }
       #root * {
@@ -79,7 +81,7 @@
         <li><a href="?scenario=write-failure">write-failure</a></li>
         <li><a href="?scenario=read-failure">read-failure</a></li>
         <li><a href="?scenario=erase-failure">erase-failure</a></li>
-        <li><a href="?scenario=crash">crash</a>: open Mood</li>
+        <li><a href="?scenario=crash">crash</a>: open Settings</li>
         <li><a href="?scenario=missing-key">missing-key</a></li>
         <li><a href="?scenario=open-failure">open-failure</a></li>
         <li><a href="?scenario=newer-version">newer-version</a></li>

@@ -71,6 +71,6 @@ export async function runRecoveryTour({ app, t, visit }) {
   await visit("recovery-erase-failed", app.getHeading(t("recovery.eraseFailed.title")));
 
   await app.openPreview("crash");
-  await app.page.getByRole("tab", { name: t("tabs.mood") }).click();
+  await app.page.getByRole("tab", { name: t("tabs.settings") }).click();
   await visit("recovery-crash", app.getHeading(t("recovery.crashTitle")));
 }
