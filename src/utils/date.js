@@ -30,6 +30,20 @@ export const getMonthRange = (month) => ({ startDate: `${month}-01`, endDate: pa
 
 export const getYearRange = (year) => ({ startDate: `${year}-01-01`, endDate: `${year}-12-31` });
 
+/** For ranges that do not overlap, the result starts after it ends, and so holds no date. */
+export function intersectRanges(first, second) {
+  return {
+    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+  };
+}
+
+export function splitRangeByYear(range) {
+  const firstYear = getYear(range.startDate);
+  const yearCount = getYear(range.endDate) - firstYear + 1;
+  return Array.from({ length: yearCount }, (_, index) => intersectRanges(range, getYearRange(firstYear + index)));
+}
+
 export const listMonths = (year) => Array.from({ length: MONTHS_PER_YEAR }, (_, index) => addMonths(`${year}-01`, index));
 
 export const listWeekdays = (firstWeekday) => Array.from({ length: DAYS_PER_WEEK }, (_, index) => (firstWeekday + index) % DAYS_PER_WEEK);

@@ -10,6 +10,7 @@ import {
   getYearRange,
   listDates,
   listMonths,
+  splitRangeByYear,
 } from "@/utils/date";
 import { assertProperty } from "../helpers/properties";
 
@@ -93,4 +94,13 @@ describe("buildMonthGrid", () => {
       }),
     );
   });
+});
+
+test("splitting any range by year keeps each of its dates once, in order", () => {
+  assertProperty(
+    fc.property(fc.nat(1500), fc.integer({ min: 1, max: 800 }), (dayOffset, dayCount) => {
+      const range = getTrailingRange(addDays("2024-01-01", dayOffset), dayCount);
+      expect(splitRangeByYear(range).flatMap(listDates)).toEqual(listDates(range));
+    }),
+  );
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import EmptyPatternsIllustration from "@assets/illustrations/EmptyPatternsIllustration";
 import SegmentedControl from "@/components/base/SegmentedControl";
+import Spinner from "@/components/base/Spinner";
 import EmptyState from "@/components/layout/EmptyState";
 import QueryResult from "@/components/layout/QueryResult";
 import ScrollScreen from "@/components/layout/ScrollScreen";
@@ -37,6 +38,7 @@ export default function PatternsScreen({ navigation }) {
   return (
     <ScrollScreen header={<TopBar title={t("patterns.title")} onBack={navigation.goBack} />}>
       <SegmentedControl label={t("patterns.period")} options={periodOptions} selectedValue={period} onSelect={setPeriod} />
+      {patternsQuery.isFetching && !patternsQuery.isLoading && <Spinner />}
       <QueryResult queries={[patternsQuery, tagsQuery]}>
         {(patterns, tags) => (
           <>

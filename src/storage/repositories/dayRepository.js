@@ -1,5 +1,6 @@
 import { storedCheckinSchema, summarizeDays } from "@/entities/mood";
 import { computePatterns } from "@/entities/patterns";
+import { intersectRanges, splitRangeByYear } from "@/utils/date";
 import { buildEntrySelect, ENTRY_TABLES } from "../entryTables";
 
 const DATE_COLUMNS = { checkins: "date", notes: "entryDate", thought_records: "entryDate" };
@@ -35,8 +36,16 @@ export function createDayRepository({ database, parseRows }) {
     return daysByDate;
   }
 
+  /** Reads a year at a time, which bounds the rows in memory and lets other queries and input run in between. */
   async function getPatterns(range) {
-    const { daysByDate, records } = await readRange(range);
+    const bounds = await getDateBounds();
+    const daysByDate = {};
+    const records = [];
+    for (const yearRange of bounds ? splitRangeByYear(intersectRanges(range, bounds)) : []) {
+      const year = await readRange(yearRange);
+      Object.assign(daysByDate, year.daysByDate);
+      records.push(...year.records);
+    }
     return computePatterns(daysByDate, records);
   }
 

@@ -42,6 +42,11 @@ describe("getPatterns", () => {
     expect((await journal.getPatterns(JANUARY)).trapRanking).toEqual([{ trap: "labeling", recordCount: 1 }]);
   });
 
+  test.each(["2027-02-01", "2024-06-01"])("counts nothing when the journal's only day, %s, is outside the range", async (date) => {
+    await addCheckins(storage, { [date]: 3 });
+    expect((await journal.getPatterns(JANUARY)).moodDistribution).toBeNull();
+  });
+
   test("takes a day's tags from its notes and its records", async () => {
     const [tagId] = await addTags(storage, ["work"]);
     await addCheckins(storage, { "2027-01-01": 4, "2027-01-02": 4, "2027-01-03": 4, "2027-01-04": 4, "2027-01-05": 4 });
