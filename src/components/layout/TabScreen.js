@@ -22,7 +22,7 @@ export default function TabScreen({ title, subtitle, subtitleAction, headerConte
             <HelpButton isOnHeader />
           </View>
           {Boolean(subtitle) && (
-            <View className="-mt-2 min-h-11 flex-row items-center gap-2 pl-1">
+            <View className={clsx("min-h-11 flex-row items-center gap-2 pl-1", !subtitleAction && "-mt-2")}>
               <AppText color="on-header-muted" className="flex-1">
                 {subtitle}
               </AppText>

@@ -11,8 +11,8 @@ export default function PrivacyFacts() {
   return (
     <View className="gap-4">
       <InfoRow icon={WifiOff} title={t("privacy.offlineTitle")} description={t("privacy.offlineText")} />
-      <InfoRow icon={Lock} title={t("privacy.encryptedTitle")} description={t("privacy.encryptedText")} />
       <InfoRow icon={Smartphone} title={t("privacy.noBackupTitle")} description={t("privacy.noBackupText")} />
+      <InfoRow icon={Lock} title={t("privacy.encryptedTitle")} description={t("privacy.encryptedText")} />
       {Platform.OS === "android" && <InfoRow icon={CameraOff} title={t("privacy.screenshotsTitle")} description={t("privacy.screenshotsText")} />}
     </View>
   );

@@ -12,7 +12,7 @@ import { countCodePoints } from "@/utils/text";
 import EntryRow from "./EntryRow";
 import JournalEmptyState from "./JournalEmptyState";
 import JournalFilters from "./JournalFilters";
-import { NEW_NOTE_BUTTON_CLEARANCE } from "./NewNoteButton";
+import NewNoteButton, { NEW_NOTE_BUTTON_CLEARANCE } from "./NewNoteButton";
 
 const getEntryId = (entry) => entry.id;
 
@@ -51,22 +51,25 @@ function EntryList({ filter, onChangeSelection, onClearFilter }) {
   );
 
   return (
-    <FlatList
-      ref={listRef}
-      testID="entry-list"
-      data={entries}
-      keyExtractor={getEntryId}
-      renderItem={renderEntry}
-      ListHeaderComponent={<JournalFilters tags={tags} kind={filter.kind} tagId={filter.tagId} onChange={onChangeSelection} />}
-      ListFooterComponent={footer}
-      onEndReached={handleEndReached}
-      initialNumToRender={4}
-      maxToRenderPerBatch={5}
-      windowSize={5}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
-    />
+    <>
+      <FlatList
+        ref={listRef}
+        testID="entry-list"
+        data={entries}
+        keyExtractor={getEntryId}
+        renderItem={renderEntry}
+        ListHeaderComponent={<JournalFilters tags={tags} kind={filter.kind} tagId={filter.tagId} onChange={onChangeSelection} />}
+        ListFooterComponent={footer}
+        onEndReached={handleEndReached}
+        initialNumToRender={4}
+        maxToRenderPerBatch={5}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      />
+      {entries.length > 0 && <NewNoteButton />}
+    </>
   );
 }
 

@@ -5,7 +5,6 @@ import TabScreen from "@/components/layout/TabScreen";
 import { useChangeEffect } from "@/hooks/useChangeEffect";
 import { useTagsQuery } from "@/hooks/useTagsQuery";
 import EntryList from "./EntryList";
-import NewNoteButton from "./NewNoteButton";
 import SearchField from "./SearchField";
 
 // The first key searches at once. Keys that follow within this delay share one more scan.
@@ -34,7 +33,6 @@ export default function JournalScreen({ route }) {
   return (
     <TabScreen title={t("tabs.journal")} headerContent={<SearchField value={searchText} onChangeText={setSearchText} />}>
       <EntryList filter={filter} onChangeSelection={changeSelection} onClearFilter={clearFilter} />
-      <NewNoteButton />
     </TabScreen>
   );
 }

@@ -7,7 +7,8 @@ import { useLayout } from "@/hooks/useLayout";
 import { collapseWhitespace, truncateText } from "@/utils/text";
 
 const COLLAPSED_LENGTH = 90;
-const COMPACT_COLLAPSED_LENGTH = 45;
+const COMPACT_COLLAPSED_LENGTH = 56;
+const PARTIAL_WORD_PATTERN = / \S*…$/;
 
 /** A long thought starts collapsed, to leave room for typing above the keyboard. */
 export default function ThoughtQuote({ thought }) {
@@ -15,12 +16,13 @@ export default function ThoughtQuote({ thought }) {
   const { isCompact } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const singleLine = collapseWhitespace(thought.trim());
-  const collapsedText = truncateText(singleLine, isCompact ? COMPACT_COLLAPSED_LENGTH : COLLAPSED_LENGTH);
+  const truncatedText = truncateText(singleLine, isCompact ? COMPACT_COLLAPSED_LENGTH : COLLAPSED_LENGTH);
+  const isLong = truncatedText !== singleLine;
   const toggleLabel = isExpanded ? t("common.showLess") : t("common.showMore");
 
   return (
-    <Quote caption={t("wizard.yourThought")} text={isExpanded ? thought.trim() : collapsedText}>
-      {collapsedText !== singleLine && (
+    <Quote caption={t("wizard.yourThought")} text={isLong && !isExpanded ? truncatedText.replace(PARTIAL_WORD_PATTERN, "…") : singleLine}>
+      {isLong && (
         <Touchable label={toggleLabel} onPress={() => setIsExpanded(!isExpanded)} className="-mb-3 -mt-2 min-h-11 justify-center">
           <AppText variant="detail" font="semibold" color="on-accent">
             {toggleLabel}
