@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "@/components/base/AppText";
 import Button from "@/components/base/Button";
@@ -7,7 +8,7 @@ import SafeScreen from "@/components/layout/SafeScreen";
 import ScrollScreen from "@/components/layout/ScrollScreen";
 import TopBar from "@/components/layout/TopBar";
 import DeleteButton from "@/components/sheets/DeleteButton";
-import { announceMessage } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useFormatters } from "@/hooks/useFormatters";
 import { ROUTES } from "@/navigation/routes";
 import { useDeleteEntryMutation, useGetEntryQuery } from "@/store/entriesApi";
@@ -23,19 +24,18 @@ export default function RecordScreen({ route, navigation }) {
   const recordQuery = useGetEntryQuery({ kind: "record", id });
   const [deleteEntry, deletion] = useDeleteEntryMutation();
   const record = recordQuery.data;
+  useAnnouncement(deletion.isSuccess && t("common.deleted"));
+
+  // This runs after RecordTags has unmounted, whose leave guard would otherwise block it.
+  useEffect(() => {
+    if (deletion.isSuccess) navigation.goBack();
+  }, [deletion.isSuccess, navigation]);
 
   // The screen slides away after a deletion, and must not report the record as missing meanwhile.
   if (deletion.isSuccess) return <SafeScreen />;
   if (!record || recordQuery.isError) return <EntryFallbackScreen entryQuery={recordQuery} />;
 
   const editStep = (step) => navigation.navigate(ROUTES.wizard, { id, step });
-
-  async function handleDelete() {
-    const { error } = await deleteEntry({ kind: "record", id });
-    if (error) return;
-    announceMessage(t("common.deleted"));
-    navigation.goBack();
-  }
 
   const footer = (
     <>
@@ -52,7 +52,12 @@ export default function RecordScreen({ route, navigation }) {
       <DeltaCards record={record} />
       <RecordSections record={record} onEditStep={editStep} />
       <RecordTags record={record} />
-      <DeleteButton label={t("record.delete")} title={t("record.deleteTitle")} message={t("record.deleteMessage")} onConfirm={handleDelete} />
+      <DeleteButton
+        label={t("record.delete")}
+        title={t("record.deleteTitle")}
+        message={t("record.deleteMessage")}
+        onConfirm={() => deleteEntry({ kind: "record", id })}
+      />
     </ScrollScreen>
   );
 }

@@ -59,6 +59,23 @@ test("deletes the record after a confirmation", async () => {
   expect(screen.getByText("No entries yet — start with a check-in.")).toBeOnTheScreen();
 });
 
+test("returns to Home after a deletion while a tag name is being typed", async () => {
+  await pressButton("Add tags");
+  await pressButton("New tag");
+  await typeText("Tag name", "meet");
+  await pressButton("Delete record");
+  await pressButton("Delete");
+  expect(screen.getByText("How are you today?")).toBeOnTheScreen();
+});
+
+test("says so when a listed record no longer exists", async () => {
+  await pressButton("Back");
+  await advanceTime(1000);
+  await storage.runRawSql("DELETE FROM thought_records");
+  await pressButton(/^Saved situation/);
+  expect(screen.getByText("This entry is no longer here")).toBeOnTheScreen();
+});
+
 describe("tags", () => {
   test("replace the traps on the record's card", async () => {
     await pressButton("Add tags");
