@@ -68,7 +68,8 @@ function EntryList({ filter, onChangeSelection, onClearFilter }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
       />
-      {entries.length > 0 && <NewNoteButton />}
+      {/* On a small screen the button would cover an empty state's own action. */}
+      {(entries.length > 0 || entriesQuery.isError) && <NewNoteButton />}
     </>
   );
 }
