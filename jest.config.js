@@ -46,6 +46,8 @@ function createScreenProject(platform, { watchPlugins, ...preset }, testDirector
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each file that loads React Native.
+  workerIdleMemoryLimit: "700MB",
   projects: [
     {
       displayName: "node",
