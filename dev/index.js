@@ -1,3 +1,5 @@
+// In development, NativeWind throws when its runtime loads before the stylesheet, so this import is first.
+import "@/styles/global.css";
 import { registerRootComponent } from "expo";
 import { use } from "react";
 import { enableScreens } from "react-native-screens";
