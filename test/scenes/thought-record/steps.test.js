@@ -81,6 +81,13 @@ test("collapses a long thought until Show more is pressed", async () => {
   expect(screen.getByText(automaticThought)).toBeOnTheScreen();
 });
 
+test("keeps the line breaks of an expanded thought", async () => {
+  const automaticThought = "I always get it wrong.\n".repeat(10).trim();
+  await openDraftAtStep(storage, 5, { automaticThought });
+  await pressButton("Show more");
+  expect(screen.getByText(/^I always/).props.children).toBe(automaticThought);
+});
+
 describe("step 4", () => {
   test("clears the traps when None is chosen", async () => {
     await openDraftAtStep(storage, 4, { traps: ["labeling", "mind_reading"] });

@@ -18,10 +18,11 @@ export default function ThoughtQuote({ thought }) {
   const singleLine = collapseWhitespace(thought.trim());
   const truncatedText = truncateText(singleLine, isCompact ? COMPACT_COLLAPSED_LENGTH : COLLAPSED_LENGTH);
   const isLong = truncatedText !== singleLine;
+  const collapsedText = isLong ? truncatedText.replace(PARTIAL_WORD_PATTERN, "…") : singleLine;
   const toggleLabel = isExpanded ? t("common.showLess") : t("common.showMore");
 
   return (
-    <Quote caption={t("wizard.yourThought")} text={isLong && !isExpanded ? truncatedText.replace(PARTIAL_WORD_PATTERN, "…") : singleLine}>
+    <Quote caption={t("wizard.yourThought")} text={isExpanded ? thought.trim() : collapsedText}>
       {isLong && (
         <Touchable label={toggleLabel} onPress={() => setIsExpanded(!isExpanded)} className="-mb-3 -mt-2 min-h-11 justify-center">
           <AppText variant="detail" font="semibold" color="on-accent">
