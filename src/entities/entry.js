@@ -27,6 +27,7 @@ export function getEntryPreview(entry) {
 /** Returns the preview of a search result, whose excerpt is the passage around a term that the title does not show. */
 export function getSearchPreview(entry, terms) {
   const preview = getEntryPreview(entry);
+  if (terms.length === 0) return preview;
   const visibleTitle = normalizeSearchText(truncateText(preview.title, VISIBLE_TITLE_LENGTH));
   const hiddenTerms = terms.filter((term) => !visibleTitle.includes(term));
   if (hiddenTerms.length === 0) return preview;
