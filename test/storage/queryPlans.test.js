@@ -35,3 +35,7 @@ describe.each(["notes", "thought_records"])("in %s", (table) => {
 test("drafts are listed from their partial index", async () => {
   expect(await explainRead((journal) => journal.listEntries({ kind: "record", status: "draft" }))).toContain("INDEX drafts_by_date");
 });
+
+test("finds Home's last edited draft through the partial index", async () => {
+  expect(await explainRead((journal) => journal.getRecentEntries())).toContain("INDEX drafts_by_date");
+});
